@@ -1,0 +1,6 @@
+export type HapticKind = 'press' | 'selection' | 'success';
+
+/** Tactile feedback. A device without it ignores the call. */
+export interface Haptics {
+  playHaptic(kind: HapticKind): void;
+}
