@@ -33,6 +33,7 @@ module.exports = defineConfig([
       // tsc resolves the names that TypeScript modules export.
       'import/namespace': 'off',
       'import/no-named-as-default-member': 'off',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
       eqeqeq: 'error',
     },
   },

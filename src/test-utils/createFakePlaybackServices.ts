@@ -1,0 +1,3 @@
+export function createFakePlaybackServices(_dependencies) {
+  return {};
+}
