@@ -1,0 +1,3 @@
+export function ImportSheetHost(): null {
+  return null;
+}
