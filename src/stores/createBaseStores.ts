@@ -5,6 +5,7 @@ import { createPaywallStore, type PaywallStore } from './billing/paywallStore';
 import { createPurchaseStore, type PurchaseStore } from './billing/purchaseStore';
 import { createDialogStore, type DialogStore } from './dialogStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
+import { createStorageUsageStore, type StorageUsageStore } from './storageUsageStore';
 import { createToastStore, type ToastStore } from './toastStore';
 
 export interface BaseStores {
@@ -14,6 +15,7 @@ export interface BaseStores {
   entitlement: EntitlementStore;
   paywall: PaywallStore;
   purchase: PurchaseStore;
+  storageUsage: StorageUsageStore;
 }
 
 /** What every feature's store factory can depend on. */
@@ -36,5 +38,6 @@ export async function createBaseStores(
     entitlement,
     paywall: createPaywallStore(services.clock, entitlement),
     purchase: createPurchaseStore(services, entitlement, toast),
+    storageUsage: createStorageUsageStore(services.fileStorage),
   };
 }

@@ -54,6 +54,10 @@ export function createPurchaseStore(
       if (!hasTimedOut) set({ operation: null });
     }
 
+    entitlement.subscribe((state) => {
+      if (state.entitlement.unlocked) set({ notice: null });
+    });
+
     return {
       price: { status: 'loading' },
       operation: null,

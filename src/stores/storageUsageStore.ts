@@ -1,0 +1,29 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { FileStorage } from '../services/fileStorage/FileStorage';
+
+const STORAGE_DIRECTORIES = ['media', 'recordings'];
+
+interface StorageUsageState {
+  /** The size of the imported media and the recordings; null until it has been measured. */
+  usedBytes: number | null;
+  measureUsage(): Promise<void>;
+}
+
+export type StorageUsageStore = StoreApi<StorageUsageState>;
+
+export function createStorageUsageStore(fileStorage: FileStorage): StorageUsageStore {
+  return createStore<StorageUsageState>((set) => ({
+    usedBytes: null,
+    async measureUsage() {
+      try {
+        const listings = await Promise.all(
+          STORAGE_DIRECTORIES.map((directory) => fileStorage.listFiles(directory)),
+        );
+        set({ usedBytes: listings.flat().reduce((sum, file) => sum + file.sizeBytes, 0) });
+      } catch (error) {
+        console.warn('Storage listing failed', error);
+      }
+    },
+  }));
+}
