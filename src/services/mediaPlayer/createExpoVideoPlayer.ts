@@ -29,9 +29,17 @@ export function createExpoVideoPlayer(output: VideoOutput): MediaPlayer {
   let subscriptions: { remove(): void }[] = [];
   let status: VideoPlayerStatus = 'idle';
   let rate = 1;
+  let isRateApplied = true;
   let volume = 1;
   let isStarted = false;
   let isStalled = false;
+
+  /** Setting the rate starts a paused iOS player, so a new rate waits for the next start. */
+  function applyRate(): void {
+    if (!player || !isStarted || isRateApplied) return;
+    player.playbackRate = rate;
+    isRateApplied = true;
+  }
 
   function pausePlayback(): void {
     isStarted = false;
@@ -51,6 +59,9 @@ export function createExpoVideoPlayer(output: VideoOutput): MediaPlayer {
     isStalled = isStarted && !isPlaying && status === 'loading';
     if (isStalled || (wasStalled && isPlaying)) return;
     if (!isPlaying && isAtEnd(source)) return;
+    // A headset button or a call starts and pauses the player directly.
+    isStarted = isPlaying;
+    if (source.playing) applyRate();
     events.emitEvent({ type: 'playingChanged', isPlaying });
   }
 
@@ -76,6 +87,7 @@ export function createExpoVideoPlayer(output: VideoOutput): MediaPlayer {
       const source = createConfiguredPlayer(uri);
       player = source;
       source.volume = volume;
+      isRateApplied = false;
       subscriptions = [
         source.addListener('statusChange', (event) =>
           handleStatusChange(event.status, event.error?.message),
@@ -91,10 +103,9 @@ export function createExpoVideoPlayer(output: VideoOutput): MediaPlayer {
       await load;
     },
     startPlayback() {
-      if (!player) return;
       isStarted = true;
-      player.playbackRate = rate;
-      player.play();
+      applyRate();
+      player?.play();
     },
     pausePlayback,
     async seekToPosition(positionMs) {
@@ -102,8 +113,8 @@ export function createExpoVideoPlayer(output: VideoOutput): MediaPlayer {
     },
     setRate(nextRate) {
       rate = nextRate;
-      // Setting the rate starts a paused iOS player, so the rate waits for `startPlayback`.
-      if (player && isStarted) player.playbackRate = rate;
+      isRateApplied = false;
+      applyRate();
     },
     setVolume(nextVolume) {
       volume = nextVolume;
