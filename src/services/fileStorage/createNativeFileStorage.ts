@@ -15,7 +15,9 @@ function getStoredUri(relativePath: string): string {
     throw new FileError('ioFailed', `relativePath "${relativePath}" is not inside app storage`);
   }
   // expo-file-system would leave characters such as "[" unencoded, which Android then rejects.
-  return Paths.document.uri + [STORAGE_DIRECTORY_NAME, ...segments].map(encodeURIComponent).join('/');
+  return (
+    Paths.document.uri + [STORAGE_DIRECTORY_NAME, ...segments].map(encodeURIComponent).join('/')
+  );
 }
 
 /** Creates the parent directories of `relativePath` and returns its URI. */
