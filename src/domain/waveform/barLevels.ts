@@ -10,6 +10,7 @@ const MAX_SAMPLES_PER_BAR = 64;
 
 /** Returns one peak for each of `barCount` equal bars: halfway between its mean and maximum. */
 export function computeBarPeaks(waveform: Waveform, range: TimeRange, barCount: number): number[] {
+  'worklet';
   const firstBucket = range.startMs / waveform.bucketMs;
   const bucketsPerBar = (range.endMs - range.startMs) / waveform.bucketMs / barCount;
   const sampleCount = Math.min(MAX_SAMPLES_PER_BAR, Math.max(1, Math.round(bucketsPerBar)));
@@ -32,6 +33,7 @@ export function computeBarLevels(
   barPeaks: number[],
   referencePeak: number = Math.max(...barPeaks),
 ): number[] {
+  'worklet';
   const fullHeightPeak = Math.max(referencePeak, MIN_REFERENCE_PEAK);
   return barPeaks.map((peak) =>
     Math.min(1, 2 ** ((peak - fullHeightPeak) / PEAK_STEPS_PER_DB / HALF_HEIGHT_DB)),
