@@ -52,7 +52,7 @@ const IMAGE_VARIANTS: ImageVariant[] = [
 ];
 
 function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
+  const candidates = String(process.env.PATH)
     .split(path.delimiter)
     .flatMap((directory) =>
       ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)),
