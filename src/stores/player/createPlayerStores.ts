@@ -1,8 +1,14 @@
 import type { BaseDependencies } from '../createBaseStores';
 import type { LibraryStores } from '../library/createLibraryStores';
+import type { PlaybackStore, RecordingStore, SleepTimerStore, StarsStore } from './types';
 
-export type PlayerStores = object;
+export interface PlayerStores {
+  playback: PlaybackStore;
+  sleepTimer: SleepTimerStore;
+  stars: StarsStore;
+  recording: RecordingStore;
+}
 
 export function createPlayerStores(_dependencies: BaseDependencies & LibraryStores): PlayerStores {
-  return {};
+  return {} as PlayerStores;
 }
