@@ -7,6 +7,8 @@ export const MIGRATIONS: readonly string[] = [
     parentId TEXT REFERENCES folders (id) ON DELETE CASCADE,
     kind TEXT NOT NULL CHECK (kind IN ('local', 'linked')),
     bookmark TEXT,
+    relativePath TEXT,
+    available INTEGER NOT NULL,
     sortIndex INTEGER NOT NULL,
     createdAt TEXT NOT NULL
   );
@@ -16,16 +18,19 @@ export const MIGRATIONS: readonly string[] = [
     id TEXT PRIMARY KEY NOT NULL,
     folderId TEXT NOT NULL REFERENCES folders (id) ON DELETE CASCADE,
     title TEXT NOT NULL,
+    fileName TEXT NOT NULL,
     fileUri TEXT NOT NULL,
     mediaType TEXT NOT NULL CHECK (mediaType IN ('audio', 'video')),
     durationMs INTEGER,
     sizeBytes INTEGER NOT NULL,
     linked INTEGER NOT NULL,
     available INTEGER NOT NULL,
+    downloaded INTEGER NOT NULL,
     sortIndex INTEGER NOT NULL,
     lastPositionMs INTEGER NOT NULL,
     lastSentenceIndex INTEGER NOT NULL,
     sentenceCount INTEGER NOT NULL,
+    hasWaveform INTEGER NOT NULL,
     segStatus TEXT NOT NULL CHECK (segStatus IN ('none', 'analyzing', 'ready', 'failed')),
     segSource TEXT NOT NULL CHECK (segSource IN ('auto', 'subtitle', 'manual')),
     sensitivity INTEGER NOT NULL,
@@ -35,6 +40,12 @@ export const MIGRATIONS: readonly string[] = [
     finishedAt TEXT
   );
   CREATE INDEX mediaItemsByFolder ON mediaItems (folderId);
+
+  CREATE TABLE linkExclusions (
+    rootFolderId TEXT NOT NULL REFERENCES folders (id) ON DELETE CASCADE,
+    relativePath TEXT NOT NULL,
+    PRIMARY KEY (rootFolderId, relativePath)
+  ) WITHOUT ROWID;
 
   CREATE TABLE sentences (
     itemId TEXT NOT NULL REFERENCES mediaItems (id) ON DELETE CASCADE,

@@ -1,4 +1,9 @@
-import type { SegmentationSource, SegmentationStatus } from '../segmentation/types';
+import type {
+  SegmentationSource,
+  SegmentationStatus,
+  Sentence,
+  Waveform,
+} from '../segmentation/types';
 
 export type MediaType = 'audio' | 'video';
 
@@ -9,6 +14,10 @@ export interface Folder {
   kind: 'local' | 'linked';
   /** The platform's persistent reference to a linked root directory; null on other folders. */
   bookmark: string | null;
+  /** The directory's path in the linked root: '' for the root itself, null for a local folder. */
+  relativePath: string | null;
+  /** False while the directory of a linked folder cannot be found. */
+  available: boolean;
   sortIndex: number;
   createdAt: string;
 }
@@ -17,19 +26,25 @@ export interface MediaItem {
   id: string;
   folderId: string;
   title: string;
+  /** The source file's name in NFC, which identifies duplicates and matching subtitles. */
+  fileName: string;
   /** Relative to the app's directory, or to the linked root when `linked` is true. */
   fileUri: string;
   mediaType: MediaType;
   /** Null until a linked file has been probed. */
   durationMs: number | null;
+  /** The size of the source file; 0 when the provider of a linked file does not report it. */
   sizeBytes: number;
   linked: boolean;
   available: boolean;
+  /** False for a linked cloud file whose content is not on the device. */
+  downloaded: boolean;
   sortIndex: number;
   lastPositionMs: number;
   lastSentenceIndex: number;
   /** Stored with the item so that a Library row reads no sentence list. */
   sentenceCount: number;
+  hasWaveform: boolean;
   segStatus: SegmentationStatus;
   segSource: SegmentationSource;
   sensitivity: number;
@@ -37,4 +52,32 @@ export interface MediaItem {
   createdAt: string;
   lastPlayedAt: string | null;
   finishedAt: string | null;
+}
+
+export type ItemChanges = Partial<Omit<MediaItem, 'id'>>;
+
+/** Folders and items by id. */
+export interface Library {
+  folders: Readonly<Record<string, Folder>>;
+  items: Readonly<Record<string, MediaItem>>;
+}
+
+/** A file or directory of a linked root that a rescan must not add again. */
+export interface LinkExclusion {
+  rootFolderId: string;
+  relativePath: string;
+}
+
+/** Everything that one transaction writes. */
+export interface LibraryChange {
+  /** Inserted or replaced. */
+  folders?: Folder[];
+  /** Inserted or replaced. */
+  items?: MediaItem[];
+  /** Includes every descendant of a deleted folder. */
+  deletedFolderIds?: string[];
+  /** Includes every item of a deleted folder. */
+  deletedItemIds?: string[];
+  exclusions?: LinkExclusion[];
+  content?: { itemId: string; sentences?: Sentence[]; waveform?: Waveform };
 }

@@ -6,6 +6,8 @@ import library from './library.json';
 import playback from './playback.json';
 import player from './player.json';
 import settings from './settings.json';
+import storage from './storage.json';
+import subtitles from './subtitles.json';
 
 export const en = {
   billing,
@@ -16,4 +18,6 @@ export const en = {
   playback,
   player,
   settings,
+  storage,
+  subtitles,
 };

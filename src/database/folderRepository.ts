@@ -1,0 +1,26 @@
+import type { Folder } from '../domain/library/types';
+import type { Database } from '../services/database/Database';
+import { upsertRows, type StoredRow } from './rowStatements';
+
+const COLUMNS = [
+  'id',
+  'name',
+  'parentId',
+  'kind',
+  'bookmark',
+  'relativePath',
+  'available',
+  'sortIndex',
+  'createdAt',
+] as const;
+
+export async function readFolders(database: Database): Promise<Folder[]> {
+  const rows = await database.queryRows<StoredRow<Folder>>(
+    `SELECT ${COLUMNS.join(', ')} FROM folders`,
+  );
+  return rows.map((row) => ({ ...row, available: row.available === 1 }));
+}
+
+export function writeFolders(database: Database, folders: Folder[]): Promise<void> {
+  return upsertRows(database, 'folders', COLUMNS, folders);
+}

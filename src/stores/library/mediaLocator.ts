@@ -1,0 +1,113 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { encodePathSegment } from '../../domain/library/fileNames';
+import { findLinkedRoot, type LinkedRoot } from '../../domain/library/folderTree';
+import { planFileFound, planRootLoss } from '../../domain/library/linkAvailability';
+import type { MediaItem } from '../../domain/library/types';
+import type { DirectoryEntry, OpenDirectory } from '../../services/directoryAccess/DirectoryAccess';
+import type { Services } from '../../services/Services';
+import type { LibraryStore } from './libraryStore';
+import { probeMedia } from './probeMedia';
+
+export type MediaSource =
+  { status: 'ready'; uri: string } | { status: 'unavailable' } | { status: 'unplayable' };
+
+/** Turns stored, relative locations into URIs, and records what it learns about linked files. */
+export interface MediaLocator {
+  downloads: StoreApi<{ downloadingItemIds: ReadonlySet<string> }>;
+  /** Resolves to null, and marks the tree unavailable, when the bookmark no longer resolves. */
+  openLinkedRoot(root: LinkedRoot): Promise<OpenDirectory | null>;
+  /** Downloads a cloud file. After `ready`, the item's `durationMs` is known. Never rejects. */
+  locateMedia(itemId: string): Promise<MediaSource>;
+}
+
+const UNAVAILABLE: MediaSource = { status: 'unavailable' };
+
+export function createMediaLocator(
+  { audioAnalyzer, directoryAccess, fileStorage }: Services,
+  library: LibraryStore,
+): MediaLocator {
+  const { commitChange, updateItem } = library.getState();
+  const downloads: MediaLocator['downloads'] = createStore(() => ({
+    downloadingItemIds: new Set<string>() as ReadonlySet<string>,
+  }));
+
+  async function openLinkedRoot(root: LinkedRoot): Promise<OpenDirectory | null> {
+    const directory = await directoryAccess.resolveBookmark(root.bookmark).catch(() => null);
+    await commitChange((current) => {
+      const folder = current.folders[root.id];
+      // The folder can be deleted or relinked while its bookmark resolves.
+      if (folder?.bookmark !== root.bookmark) return null;
+      if (directory === null) return planRootLoss(current, root.id);
+      const { bookmark } = directory;
+      return bookmark === folder.bookmark ? null : { folders: [{ ...folder, bookmark }] };
+    });
+    return directory;
+  }
+
+  /** A provider's URIs are opaque, so each level of `relativePath` is looked up by name. */
+  async function findEntry(
+    rootUri: string,
+    relativePath: string,
+  ): Promise<DirectoryEntry | undefined> {
+    let entry: DirectoryEntry | undefined;
+    for (const segment of relativePath.split('/')) {
+      const entries = await directoryAccess.listDirectory(entry?.uri ?? rootUri);
+      entry = entries.find((candidate) => encodePathSegment(candidate.name) === segment);
+      if (!entry) break;
+    }
+    return entry;
+  }
+
+  async function downloadItem(itemId: string, uri: string): Promise<void> {
+    const getOtherIds = (): string[] =>
+      [...downloads.getState().downloadingItemIds].filter((id) => id !== itemId);
+    downloads.setState({ downloadingItemIds: new Set([...getOtherIds(), itemId]) });
+    try {
+      await directoryAccess.downloadFile(uri);
+    } finally {
+      downloads.setState({ downloadingItemIds: new Set(getOtherIds()) });
+    }
+  }
+
+  async function locateLinkedMedia(item: MediaItem): Promise<MediaSource> {
+    const root = findLinkedRoot(library.getState().folders, item.folderId);
+    const directory = root && (await openLinkedRoot(root));
+    if (!directory) return UNAVAILABLE;
+    const entry = await findEntry(directory.uri, item.fileUri);
+    if (!entry) {
+      await updateItem(item.id, { available: false });
+      return UNAVAILABLE;
+    }
+    if (!entry.isDownloaded) await downloadItem(item.id, entry.uri);
+
+    const result = await probeMedia(audioAnalyzer, entry.uri);
+    if (!result.ok) return { status: 'unplayable' };
+    if (item.durationMs === null || !item.available || !item.downloaded) {
+      const { mediaType, durationMs } = result.probe;
+      await commitChange((current) =>
+        planFileFound(current, item.id, { mediaType, durationMs: item.durationMs ?? durationMs }),
+      );
+    }
+    return { status: 'ready', uri: entry.uri };
+  }
+
+  async function locateLocalMedia(item: MediaItem): Promise<MediaSource> {
+    const uri = await fileStorage.resolveUri(item.fileUri);
+    const firstByte = await fileStorage.readBytes(uri, 0, 1);
+    return firstByte.length === 1 ? { status: 'ready', uri } : UNAVAILABLE;
+  }
+
+  return {
+    downloads,
+    openLinkedRoot,
+    async locateMedia(itemId) {
+      const item = library.getState().items[itemId];
+      if (!item) return UNAVAILABLE;
+      const source = await (item.linked ? locateLinkedMedia(item) : locateLocalMedia(item)).catch(
+        () => UNAVAILABLE,
+      );
+      return itemId in library.getState().items ? source : UNAVAILABLE;
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Connection } from '../../database/connection';
+import { readSentences } from '../../database/sentenceRepository';
+import { readWaveform } from '../../database/waveformRepository';
+import { planSentenceReplacement } from '../../domain/library/planSentences';
+import type { ItemChanges, MediaItem } from '../../domain/library/types';
+import type { Sentence, Waveform } from '../../domain/segmentation/types';
+import type { LibraryStore } from './libraryStore';
+
+/** The three fields always describe the same item. */
+interface OpenContent {
+  itemId: string | null;
+  sentences: Sentence[];
+  /** Null until the item has been analyzed. */
+  waveform: Waveform | null;
+}
+
+interface SegmentationState extends OpenContent {
+  /** Makes `itemId` the open item. Of overlapping calls, only the last takes effect. */
+  loadItem(itemId: string): Promise<void>;
+  /**
+   * Saves in one transaction, and sets `segStatus` to `ready`, `sentenceCount` and
+   * `lastSentenceIndex`. Does nothing for a deleted item. Rejects when the write fails.
+   */
+  replaceSentences(
+    itemId: string,
+    sentences: Sentence[],
+    itemChanges: ItemChanges & Pick<MediaItem, 'segSource'>,
+  ): Promise<void>;
+  /** Reads the stored waveform of any item, open or not. */
+  readWaveform(itemId: string): Promise<Waveform | null>;
+}
+
+export type SegmentationStore = StoreApi<SegmentationState>;
+
+const NO_CONTENT: OpenContent = { itemId: null, sentences: [], waveform: null };
+
+export function createSegmentationStore(
+  connection: Connection,
+  library: LibraryStore,
+): SegmentationStore {
+  let requestedItemId: string | null = null;
+
+  const store = createStore<SegmentationState>((set, get) => ({
+    ...NO_CONTENT,
+    async loadItem(itemId) {
+      requestedItemId = itemId;
+      if (get().itemId === itemId) return;
+      const content = await connection.runQuery(async (database) => ({
+        itemId,
+        sentences: await readSentences(database, itemId),
+        waveform: await readWaveform(database, itemId),
+      }));
+      if (requestedItemId === itemId)
+        set(itemId in library.getState().items ? content : NO_CONTENT);
+    },
+    async replaceSentences(itemId, sentences, itemChanges) {
+      await library
+        .getState()
+        .commitChange((current) =>
+          planSentenceReplacement(current, itemId, sentences, itemChanges),
+        );
+    },
+    readWaveform: (itemId) => connection.runQuery((database) => readWaveform(database, itemId)),
+  }));
+
+  library.getState().addChangeListener(({ content }) => {
+    if (content?.itemId === store.getState().itemId) store.setState(content);
+  });
+  library.subscribe(({ items }) => {
+    const { itemId } = store.getState();
+    if (itemId !== null && !(itemId in items)) store.setState(NO_CONTENT);
+  });
+  return store;
+}
