@@ -2,15 +2,19 @@ import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
 
 import { createApp } from '../src/core/createApp';
+import { ServicesContext } from '../src/hooks/useServices';
 import type { Stores } from '../src/stores/createStores';
 import { createBrowserPlatform } from './browser/createBrowserPlatform';
 import { createDevControls } from './controls/createDevControls';
 import { applyPendingReset } from './controls/resetApp';
 import type { DevPlatform } from './DevPlatform';
+import { DevMenu } from './menu/DevMenu';
 
 async function loadPlatform(): Promise<DevPlatform> {
   if (Platform.OS === 'web') return createBrowserPlatform();
-  throw new Error('The phone services are unavailable.');
+  // The native modules throw when a browser loads them.
+  const { createPhonePlatform } = await import('./phone/createPhonePlatform');
+  return createPhonePlatform();
 }
 
 export async function createDevApp(): Promise<ComponentType> {
@@ -39,5 +43,14 @@ export async function createDevApp(): Promise<ComponentType> {
     sayback.status = phase.status === 'loading' ? 'starting' : phase.status;
   });
 
-  return RootComponent;
+  return function DevRoot() {
+    return (
+      <ServicesContext value={services}>
+        <RootComponent />
+        {platform.launchOptions.isMenuVisible && (
+          <DevMenu controls={controls} externalDrive={platform.externalDrive} />
+        )}
+      </ServicesContext>
+    );
+  };
 }

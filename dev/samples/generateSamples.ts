@@ -32,7 +32,7 @@ function runFfmpeg(parameters: string[], input: Buffer): Buffer {
 /** Returns PCM without silence at either end. */
 function synthesizeLine(scriptLine: string, language: string): Buffer {
   const text = getSentenceText(scriptLine);
-  const voice = `${language}+${text === scriptLine ? 'f3' : 'm3'}`;
+  const voice = `${language}+${scriptLine.startsWith('-') ? 'm3' : 'f3'}`;
   const wave = execFileSync('espeak-ng', ['-v', voice, '-s', '145', '--stdout', text]);
   const trimStart = 'silenceremove=start_periods=1:start_threshold=-55dB';
   const filter = `${trimStart},areverse,${trimStart},areverse,volume=0.8`;
@@ -69,11 +69,10 @@ function formatSubtitles(cues: Cue[], extension: 'srt' | 'vtt'): string {
       .toISOString()
       .slice(11, 23)
       .replace('.', extension === 'srt' ? ',' : '.');
-  const blocks = cues.map(({ startMs, endMs, text }, index) => {
-    // French puts a space before these marks, and the line must not break there.
-    const unbreakableText = text.replace(/ ([?!])/g, '\u00a0$1');
-    return `${index + 1}\n${formatTime(startMs)} --> ${formatTime(endMs)}\n${unbreakableText}\n`;
-  });
+  const blocks = cues.map(
+    ({ startMs, endMs, text }, index) =>
+      `${index + 1}\n${formatTime(startMs)} --> ${formatTime(endMs)}\n${text}\n`,
+  );
   return (extension === 'vtt' ? ['WEBVTT\n', ...blocks] : blocks).join('\n');
 }
 

@@ -137,5 +137,6 @@ export const SAMPLE_LESSONS = {
 } satisfies Record<string, SampleLesson>;
 
 export function getSentenceText(scriptLine: string): string {
-  return scriptLine.replace(/^- /, '');
+  // French puts a space before these marks, and the line must not break there.
+  return scriptLine.replace(/^- /, '').replace(/ ([?!])/g, '\u00a0$1');
 }
