@@ -2,16 +2,31 @@ import { classifyBuckets } from './silenceThreshold';
 import type { DetectionSettings, Sentence, TimeRange, Waveform } from './types';
 
 const MINIMUM_SPEECH_MS = 300;
-/** Five minutes of audio: a few milliseconds of work on a phone. */
-const BUCKETS_PER_SLICE = 15_000;
-const SEGMENTS_PER_SLICE = 10_000;
+/** Each slice is about 10 ms of work without a JIT. */
+const BUCKETS_PER_SLICE = 12_000;
+const SEGMENTS_PER_SLICE = 4000;
+
+type YieldControl = () => Promise<void>;
+
+async function forEachSegment(
+  segments: TimeRange[],
+  yieldControl: YieldControl,
+  visitSegment: (segment: TimeRange, next: TimeRange | undefined) => void,
+): Promise<void> {
+  for (let index = 0; index < segments.length; index++) {
+    if (index % SEGMENTS_PER_SLICE === 0 && segments.length > SEGMENTS_PER_SLICE) {
+      await yieldControl();
+    }
+    visitSegment(segments[index], segments[index + 1]);
+  }
+}
 
 /** Returns the stretches of speech that silent runs of at least `minPauseMs` separate. */
 async function findSpeechSegments(
   waveform: Waveform,
   durationMs: number,
   { sensitivity, minPauseMs }: DetectionSettings,
-  yieldControl: () => Promise<void>,
+  yieldControl: YieldControl,
 ): Promise<TimeRange[]> {
   const { bucketMs } = waveform;
   const bucketCount = Math.min(waveform.peaks.length, Math.ceil(durationMs / bucketMs));
@@ -35,18 +50,25 @@ async function findSpeechSegments(
   return segments;
 }
 
-/** Joins each segment shorter than `MINIMUM_SPEECH_MS` to the neighbor across the shorter gap. */
-function mergeShortSegments(segments: TimeRange[]): TimeRange[] {
+/**
+ * Joins each segment shorter than `MINIMUM_SPEECH_MS` to the neighbor across the shorter gap. The
+ * gap between two joined segments does not count as speech, so two clicks make no sentence.
+ */
+async function mergeShortSegments(
+  segments: TimeRange[],
+  yieldControl: YieldControl,
+): Promise<TimeRange[]> {
   const mergedSegments: TimeRange[] = [];
   let carriedStartMs: number | null = null;
+  let speechMs = 0;
 
-  segments.forEach((segment, index) => {
+  await forEachSegment(segments, yieldControl, (segment, next) => {
     const startMs = carriedStartMs ?? segment.startMs;
     const previous = mergedSegments.at(-1);
-    const next = segments.at(index + 1);
     const gapBeforeMs = previous ? startMs - previous.endMs : Infinity;
     const gapAfterMs = next ? next.startMs - segment.endMs : Infinity;
-    const isShort = segment.endMs - startMs < MINIMUM_SPEECH_MS;
+    speechMs = (carriedStartMs === null ? 0 : speechMs) + segment.endMs - segment.startMs;
+    const isShort = speechMs < MINIMUM_SPEECH_MS;
 
     carriedStartMs = null;
     if (isShort && gapAfterMs < gapBeforeMs) carriedStartMs = startMs;
@@ -57,15 +79,19 @@ function mergeShortSegments(segments: TimeRange[]): TimeRange[] {
 }
 
 /** Extends `segments` to the midpoints of their gaps, so that they partition `0..durationMs`. */
-function partitionTrack(segments: TimeRange[], durationMs: number): Sentence[] {
+async function partitionTrack(
+  segments: TimeRange[],
+  durationMs: number,
+  yieldControl: YieldControl,
+): Promise<Sentence[]> {
+  const sentences: Sentence[] = [];
   let startMs = 0;
-  return segments.map((segment, index) => {
-    const next = segments.at(index + 1);
+  await forEachSegment(segments, yieldControl, (segment, next) => {
     const endMs = next ? Math.round((segment.endMs + next.startMs) / 2) : durationMs;
-    const sentence = { startMs, endMs, text: null };
+    sentences.push({ startMs, endMs, text: null });
     startMs = endMs;
-    return sentence;
   });
+  return sentences;
 }
 
 /**
@@ -76,9 +102,9 @@ export async function detectSentences(
   waveform: Waveform,
   durationMs: number,
   settings: DetectionSettings,
-  yieldControl: () => Promise<void>,
+  yieldControl: YieldControl,
 ): Promise<Sentence[]> {
   const segments = await findSpeechSegments(waveform, durationMs, settings, yieldControl);
-  if (segments.length > SEGMENTS_PER_SLICE) await yieldControl();
-  return partitionTrack(mergeShortSegments(segments), durationMs);
+  const mergedSegments = await mergeShortSegments(segments, yieldControl);
+  return partitionTrack(mergedSegments, durationMs, yieldControl);
 }

@@ -1,31 +1,26 @@
+import { DIGITAL_SILENCE_LEVEL, LevelHistogram } from './LevelHistogram';
 import { convertDbfsToLevel, LEVELS_PER_DB, MAXIMUM_LEVEL } from './levelScale';
 import type { Waveform } from './types';
 
 const WINDOW_MS = 20_000;
 const UPDATE_INTERVAL_MS = 200;
-const NOISE_FLOOR_FRACTION = 0.1;
-const PEAK_FRACTION = 0.7;
 const MINIMUM_RANGE = 10 * LEVELS_PER_DB;
 const MAXIMUM_RANGE = 40 * LEVELS_PER_DB;
-/** This level and those below it are digital silence, which says nothing about the noise floor. */
-const DIGITAL_SILENCE_LEVEL = Math.round(convertDbfsToLevel(-90));
+/** A level that is this loud and this steady is a signal, such as a tone, and not a noise floor. */
+const STEADY_SIGNAL_LEVEL = convertDbfsToLevel(-30);
+const STEADY_SIGNAL_RANGE = 2 * LEVELS_PER_DB;
 
-/** Returns the silence threshold for a window of `bucketCount` levels counted in `histogram`. */
-function computeThreshold(histogram: Int32Array, bucketCount: number, sensitivity: number): number {
-  let level = 0;
-  let audibleCount = bucketCount;
-  while (level <= DIGITAL_SILENCE_LEVEL) audibleCount -= histogram[level++];
-  if (audibleCount === 0) return MAXIMUM_LEVEL;
+function computeThreshold(histogram: LevelHistogram, sensitivity: number): number {
+  if (histogram.audibleCount === 0) return MAXIMUM_LEVEL;
 
-  let cumulativeCount = 0;
-  const noiseFloorRank = audibleCount * NOISE_FLOOR_FRACTION;
-  while (cumulativeCount < noiseFloorRank) cumulativeCount += histogram[level++];
-  const measuredNoiseFloor = level - 1;
-  const peakRank = audibleCount * PEAK_FRACTION;
-  while (cumulativeCount < peakRank) cumulativeCount += histogram[level++];
-
-  const peak = Math.max(level - 1, measuredNoiseFloor + MINIMUM_RANGE);
-  const noiseFloor = Math.max(measuredNoiseFloor, peak - MAXIMUM_RANGE);
+  const measuredNoiseFloor = histogram.findNoiseFloor();
+  const measuredPeak = histogram.findPeak();
+  const isSteadySignal =
+    measuredNoiseFloor > STEADY_SIGNAL_LEVEL &&
+    measuredPeak - measuredNoiseFloor < STEADY_SIGNAL_RANGE;
+  const backgroundLevel = isSteadySignal ? DIGITAL_SILENCE_LEVEL : measuredNoiseFloor;
+  const peak = Math.max(measuredPeak, backgroundLevel + MINIMUM_RANGE);
+  const noiseFloor = Math.max(backgroundLevel, peak - MAXIMUM_RANGE);
   return noiseFloor + (1 - sensitivity / 100) * (peak - noiseFloor);
 }
 
@@ -44,16 +39,14 @@ export function classifyBuckets(
   const marginLength = Math.round((WINDOW_MS - UPDATE_INTERVAL_MS) / 2 / bucketMs);
   const firstBlockStart = startIndex - (startIndex % blockLength);
   const speechFlags = new Uint8Array(endIndex - startIndex);
-  const histogram = new Int32Array(MAXIMUM_LEVEL + 1);
-  let windowStart = Math.max(0, firstBlockStart - marginLength);
-  let windowEnd = windowStart;
+  const histogram = new LevelHistogram(peaks, Math.max(0, firstBlockStart - marginLength));
 
   for (let blockStart = firstBlockStart; blockStart < endIndex; blockStart += blockLength) {
-    const nextWindowEnd = Math.min(peaks.length, blockStart + blockLength + marginLength);
-    while (windowEnd < nextWindowEnd) histogram[peaks[windowEnd++]]++;
-    while (windowStart < blockStart - marginLength) histogram[peaks[windowStart++]]--;
-
-    const threshold = computeThreshold(histogram, windowEnd - windowStart, sensitivity);
+    histogram.slideWindow(
+      Math.max(0, blockStart - marginLength),
+      Math.min(peaks.length, blockStart + blockLength + marginLength),
+    );
+    const threshold = computeThreshold(histogram, sensitivity);
     const blockEnd = Math.min(endIndex, blockStart + blockLength);
     for (let index = Math.max(startIndex, blockStart); index < blockEnd; index++) {
       if (peaks[index] > threshold) speechFlags[index - startIndex] = 1;
