@@ -1,9 +1,10 @@
+import type { Waveform } from '../../src/domain/segmentation/types';
 import {
   AnalysisError,
+  type AnalysisOptions,
   type AudioAnalyzer,
   type MediaProbe,
 } from '../../src/services/audioAnalyzer/AudioAnalyzer';
-import { computePeaks } from '../analysis/computePeaks';
 import { readBlob } from './privateFileSystem';
 
 declare global {
@@ -12,42 +13,38 @@ declare global {
   }
 }
 
-const DECODE_SAMPLE_RATE = 16_000;
-
-function loadMedia(element: HTMLVideoElement, uri: string): Promise<void> {
+function waitForMediaEvent(element: HTMLVideoElement, eventName: string): Promise<unknown> {
   return new Promise((resolve, reject) => {
-    element.onloadeddata = () => resolve();
+    element.addEventListener(eventName, resolve);
     element.onerror = () => {
       const message = element.error?.message ?? '';
       const isCodecError = /NO_SUPPORTED_STREAMS|DECODER_ERROR_NOT_SUPPORTED/.test(message);
       reject(new AnalysisError(isCodecError ? 'noDecoder' : 'unreadable', message));
     };
-    element.preload = 'auto';
-    element.src = uri;
   });
 }
 
-async function decodeAudio(uri: string): Promise<AudioBuffer> {
-  const bytes = await readBlob(uri)
-    .then((blob) => blob.arrayBuffer())
-    .catch((error: unknown) => Promise.reject(new AnalysisError('unreadable', String(error))));
-  return new OfflineAudioContext(1, 1, DECODE_SAMPLE_RATE)
-    .decodeAudioData(bytes)
-    .catch((error: unknown) => Promise.reject(new AnalysisError('decodeFailed', String(error))));
-}
-
+/** Asks a media element, so that a file is accepted exactly when the players can play it. */
 async function probeMedia(uri: string): Promise<MediaProbe> {
+  const blob = await readBlob(uri).catch(() => null);
+  if (!blob?.size) throw new AnalysisError('unreadable', `uri "${uri}" is missing or empty.`);
+
   const element = document.createElement('video');
   try {
-    await loadMedia(element, uri);
+    element.preload = 'auto';
+    element.src = uri;
+    await waitForMediaEvent(element, 'loadeddata');
     if (element.captureStream().getAudioTracks().length === 0) {
-      throw new AnalysisError('noAudioTrack', `No audio track at uri "${uri}".`);
+      throw new AnalysisError('noAudioTrack', `uri "${uri}" has no playable audio track.`);
     }
-    // A recording made by the browser has no duration in its header.
-    const { duration } = Number.isFinite(element.duration) ? element : await decodeAudio(uri);
+    if (!Number.isFinite(element.duration)) {
+      // A streamed recording has no duration in its header. Seeking to the end determines it.
+      element.currentTime = Number.MAX_SAFE_INTEGER;
+      await waitForMediaEvent(element, 'seeked');
+    }
     return {
       mediaType: element.videoWidth > 0 ? 'video' : 'audio',
-      durationMs: Math.round(duration * 1000),
+      durationMs: Math.round(element.duration * 1000),
     };
   } finally {
     element.removeAttribute('src');
@@ -55,22 +52,17 @@ async function probeMedia(uri: string): Promise<MediaProbe> {
   }
 }
 
-function assertNotAborted(signal?: AbortSignal): void {
-  if (signal?.aborted) throw new AnalysisError('cancelled', 'signal was aborted.');
+async function computeWaveform(uri: string, options: AnalysisOptions = {}): Promise<Waveform> {
+  const { durationMs } = await probeMedia(uri);
+  // Loaded here, so that the dev entry on a phone never evaluates the WebCodecs library.
+  const { decodeWaveform } = await import('./decodeWaveform');
+  try {
+    return await decodeWaveform(await readBlob(uri), durationMs, options);
+  } catch (error) {
+    throw error instanceof AnalysisError ? error : new AnalysisError('decodeFailed', String(error));
+  }
 }
 
 export function createBrowserAudioAnalyzer(): AudioAnalyzer {
-  return {
-    probeMedia,
-    async computeWaveform(uri, { onProgress, signal } = {}) {
-      assertNotAborted(signal);
-      const audio = await decodeAudio(uri);
-      assertNotAborted(signal);
-      const channels = Array.from({ length: audio.numberOfChannels }, (_, channelIndex) =>
-        audio.getChannelData(channelIndex),
-      );
-      onProgress?.(1);
-      return computePeaks(channels, audio.sampleRate);
-    },
-  };
+  return { probeMedia, computeWaveform };
 }

@@ -12,7 +12,7 @@ export default async function warmBundle(config: FullConfig): Promise<void> {
     const page = await browser.newPage({ baseURL });
     page.setDefaultTimeout(COLD_BUNDLE_TIMEOUT_MS);
     const pageError = new Promise<never>((_, reject) => page.on('pageerror', reject));
-    await Promise.race([launchApp(page, { seed: 'none' }), pageError]);
+    await Promise.race([launchApp(page), pageError]);
   } finally {
     await browser.close();
   }
