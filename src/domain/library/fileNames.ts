@@ -19,7 +19,8 @@ const SYSTEM_NAMES = new Set([
   'lost.dir',
   '@eadir',
 ]);
-const EXTENSION_PATTERN = /\.([a-z0-9]{1,8})$/i;
+/** An extension has a letter: the ".10" of "Unit 1.10" is part of the name. */
+const EXTENSION_PATTERN = /\.(?=\d*[a-z])([a-z0-9]{1,8})$/i;
 
 /** Lower case and without the dot; '' when there is none. It is safe in a path. */
 export function getExtension(fileName: string): string {

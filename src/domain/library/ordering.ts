@@ -1,3 +1,5 @@
+import { getBaseName } from './fileNames';
+
 interface Sortable {
   id: string;
   sortIndex: number;
@@ -5,9 +7,16 @@ interface Sortable {
 
 const naturalCollator = new Intl.Collator(undefined, { numeric: true });
 
-/** Orders "1", "2", "10". */
-export function compareNaturally(left: string, right: string): number {
-  return naturalCollator.compare(left, right);
+/** Orders files as "1", "2", "10", and "Unit 1.mp3" before "Unit 1 extra.mp3". */
+export function sortByFileName<File extends { name: string }>(files: File[]): File[] {
+  return files
+    .map((file) => ({ file, baseName: getBaseName(file.name) }))
+    .sort(
+      (left, right) =>
+        naturalCollator.compare(left.baseName, right.baseName) ||
+        naturalCollator.compare(left.file.name, right.file.name),
+    )
+    .map(({ file }) => file);
 }
 
 export function compareSortIndexes(left: Sortable, right: Sortable): number {

@@ -52,3 +52,21 @@ export function planAnalysisResult(
     content: { itemId, sentences, waveform },
   };
 }
+
+/**
+ * Subtitles can be attached to a cloud file before its duration is known. When none of them lies
+ * within `durationMs`, the item is unsegmented again.
+ */
+export function planSentenceClamp(
+  library: Library,
+  itemId: string,
+  sentences: Sentence[],
+  durationMs: number,
+): LibraryChange | null {
+  const clampedSentences = sentences
+    .filter((sentence) => sentence.startMs < durationMs)
+    .map((sentence) => ({ ...sentence, endMs: Math.min(sentence.endMs, durationMs) }));
+  const itemChanges: ItemChanges =
+    clampedSentences.length > 0 ? {} : { segStatus: 'none', segSource: 'auto' };
+  return planSentenceReplacement(library, itemId, clampedSentences, itemChanges);
+}

@@ -81,3 +81,23 @@ export interface LibraryChange {
   exclusions?: LinkExclusion[];
   content?: { itemId: string; sentences?: Sentence[]; waveform?: Waveform };
 }
+
+/** A file found in a picked or linked directory. */
+export interface ScannedFile {
+  name: string;
+  /** The subdirectories between the scanned directory and the file. */
+  directoryNames: string[];
+  /** As `joinPath` builds it. */
+  relativePath: string;
+  uri: string;
+  sizeBytes: number | null;
+  isDownloaded: boolean;
+}
+
+/** What a pure function needs to create folders and items. */
+export interface EntityContext {
+  createId(): string;
+  createdAt: string;
+  /** The localized name of a folder whose directory has a blank name. */
+  untitledName: string;
+}

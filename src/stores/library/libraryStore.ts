@@ -15,7 +15,7 @@ interface LibraryState extends Library {
    * sees stale data; null cancels. The state changes only after the transaction has committed.
    */
   commitChange<Change extends LibraryChange>(
-    planChange: (library: Library) => Change | null,
+    planChange: (library: Library) => Change | null | Promise<Change | null>,
   ): Promise<Change | null>;
   /** `listener` runs after each commit, just before `folders` and `items` change. */
   addChangeListener(listener: (change: LibraryChange) => void): Unsubscribe;
@@ -35,7 +35,7 @@ export async function createLibraryStore(connection: Connection): Promise<Librar
     },
     commitChange: (planChange) =>
       enqueueTask(async () => {
-        const change = planChange(get());
+        const change = await planChange(get());
         if (change === null) return null;
         await connection.runTransaction((database) => writeLibraryChange(database, change));
         changeEvents.emitEvent(change);

@@ -1,11 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { readSentences } from '../../database/sentenceRepository';
 import { encodePathSegment } from '../../domain/library/fileNames';
 import { findLinkedRoot, type LinkedRoot } from '../../domain/library/folderTree';
 import { planFileFound, planRootLoss } from '../../domain/library/linkAvailability';
+import { planSentenceClamp } from '../../domain/library/planSentences';
 import type { MediaItem } from '../../domain/library/types';
 import type { DirectoryEntry, OpenDirectory } from '../../services/directoryAccess/DirectoryAccess';
-import type { Services } from '../../services/Services';
+import type { BaseDependencies } from '../createBaseStores';
 import type { LibraryStore } from './libraryStore';
 import { probeMedia } from './probeMedia';
 
@@ -24,9 +26,10 @@ export interface MediaLocator {
 const UNAVAILABLE: MediaSource = { status: 'unavailable' };
 
 export function createMediaLocator(
-  { audioAnalyzer, directoryAccess, fileStorage }: Services,
+  { services, connection }: BaseDependencies,
   library: LibraryStore,
 ): MediaLocator {
+  const { audioAnalyzer, directoryAccess, fileStorage } = services;
   const { commitChange, updateItem } = library.getState();
   const downloads: MediaLocator['downloads'] = createStore(() => ({
     downloadingItemIds: new Set<string>() as ReadonlySet<string>,
@@ -38,7 +41,7 @@ export function createMediaLocator(
       const folder = current.folders[root.id];
       // The folder can be deleted or relinked while its bookmark resolves.
       if (folder?.bookmark !== root.bookmark) return null;
-      if (directory === null) return planRootLoss(current, root.id);
+      if (directory === null) return folder.available ? planRootLoss(current, root.id) : null;
       const { bookmark } = directory;
       return bookmark === folder.bookmark ? null : { folders: [{ ...folder, bookmark }] };
     });
@@ -70,6 +73,12 @@ export function createMediaLocator(
     }
   }
 
+  async function clampSentences(itemId: string, durationMs: number): Promise<void> {
+    const sentences = await connection.runQuery((database) => readSentences(database, itemId));
+    if (sentences.every((sentence) => sentence.endMs <= durationMs)) return;
+    await commitChange((current) => planSentenceClamp(current, itemId, sentences, durationMs));
+  }
+
   async function locateLinkedMedia(item: MediaItem): Promise<MediaSource> {
     const root = findLinkedRoot(library.getState().folders, item.folderId);
     const directory = root && (await openLinkedRoot(root));
@@ -85,6 +94,7 @@ export function createMediaLocator(
     if (!result.ok) return { status: 'unplayable' };
     if (item.durationMs === null || !item.available || !item.downloaded) {
       const { mediaType, durationMs } = result.probe;
+      if (item.durationMs === null) await clampSentences(item.id, durationMs);
       await commitChange((current) =>
         planFileFound(current, item.id, { mediaType, durationMs: item.durationMs ?? durationMs }),
       );

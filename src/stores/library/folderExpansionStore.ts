@@ -1,0 +1,45 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { listFolderPath } from '../../domain/library/folderTree';
+import { findContinueItem } from '../../domain/library/itemQueries';
+import { listMoveDestinations } from '../../domain/library/planMoves';
+import type { Library } from '../../domain/library/types';
+import type { LibraryStore } from './libraryStore';
+
+interface FolderExpansionState {
+  /** In the order in which they were expanded. */
+  expandedFolderIds: ReadonlySet<string>;
+  /** Expanding a linked folder rescans it. */
+  toggleFolder(folderId: string): void;
+  /** Expands a folder and its ancestors. */
+  revealFolder(folderId: string): void;
+}
+
+export type FolderExpansionStore = StoreApi<FolderExpansionState>;
+
+/** The local folders around the lesson played last, or else the first local folder. */
+function listInitialFolderIds({ folders, items }: Library): string[] {
+  const folderId =
+    findContinueItem(items)?.folderId ?? listMoveDestinations(folders).at(0)?.folder.id ?? null;
+  return listFolderPath(folders, folderId)
+    .filter((folder) => folder.kind === 'local')
+    .map((folder) => folder.id);
+}
+
+export function createFolderExpansionStore(library: LibraryStore): FolderExpansionStore {
+  return createStore<FolderExpansionState>((set, get) => ({
+    expandedFolderIds: new Set(listInitialFolderIds(library.getState())),
+    toggleFolder(folderId) {
+      const expandedFolderIds = new Set(get().expandedFolderIds);
+      if (!expandedFolderIds.delete(folderId)) expandedFolderIds.add(folderId);
+      set({ expandedFolderIds });
+    },
+    revealFolder(folderId) {
+      const pathIds = listFolderPath(library.getState().folders, folderId).map(
+        (folder) => folder.id,
+      );
+      const otherIds = [...get().expandedFolderIds].filter((id) => !pathIds.includes(id));
+      set({ expandedFolderIds: new Set([...otherIds, ...pathIds]) });
+    },
+  }));
+}
