@@ -1,0 +1,37 @@
+import { useSyncExternalStore } from 'react';
+
+import { findNextAvailableItem } from '../../domain/library/itemQueries';
+import type { MediaItem } from '../../domain/library/types';
+import type { Sentence } from '../../domain/segmentation/types';
+import { useAppStore, useStores } from '../../hooks/useStores';
+import type { PlaybackActions } from '../../stores/player/types';
+
+/** The actions never change, so this subscribes to nothing. */
+export function usePlaybackActions(): PlaybackActions {
+  return useStores().playback.getState();
+}
+
+/** Null while the item is loading or unsegmented. */
+export function useCurrentSentence(): Sentence | null {
+  return useAppStore('playback', (state) => state.sentences[state.sentenceIndex] ?? null);
+}
+
+export function useIsSegmented(): boolean {
+  return useAppStore('playback', (state) => state.sentences.length > 0);
+}
+
+export function useNextItem(): MediaItem | null {
+  const itemId = useAppStore('playback', (state) => state.itemId);
+  return useAppStore('library', ({ items }) =>
+    itemId === null ? null : findNextAvailableItem(items, itemId),
+  );
+}
+
+/** The position rounded down to a whole second, so that it renders once a second. */
+export function useElapsedMs(): number {
+  const { addPositionListener, getPosition } = usePlaybackActions();
+  return useSyncExternalStore(
+    addPositionListener,
+    () => Math.floor(getPosition().positionMs / 1000) * 1000,
+  );
+}

@@ -1,0 +1,145 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import Minimize from 'lucide-react-native/icons/minimize';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { MediaItem } from '../../../domain/library/types';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useServices } from '../../../hooks/useServices';
+import { useAppStore } from '../../../hooks/useStores';
+import { MOTION_DURATION_MS } from '../../../theme/metrics';
+import { ColorSchemeContext } from '../../../theme/theme';
+import { AppText, COMPACT_FONT_SCALE } from '../../ui/AppText';
+import { IconButton } from '../../ui/IconButton';
+import { CountdownRing } from '../CountdownRing';
+import { FadingView } from '../FadingView';
+import { FinishedAction } from '../FinishedAction';
+import { GestureFeedback } from '../gestures/GestureFeedback';
+import { GestureLayer } from '../gestures/GestureLayer';
+import type { PlayerGestures } from '../gestures/usePlayerGestures';
+import { PlaybackStatusChip } from '../PlaybackStatusChip';
+import { PlayerHeader } from '../PlayerHeader';
+import { SelectionChip } from '../SelectionChip';
+import type { OpenSheet } from '../sheets/PlayerSheet';
+import { TOUCH_STYLES } from '../touchStyles';
+import { useCurrentSentence } from '../usePlayback';
+import { FullScreenControls } from './FullScreenControls';
+import { SubtitleOverlay } from './SubtitleOverlay';
+import { VIDEO_COLORS } from './videoColors';
+
+const { scrim, transparentScrim } = VIDEO_COLORS;
+const RING_SIZE = 72;
+
+function SentenceStatus(): ReactElement {
+  const { t } = useTranslation();
+  const number = useAppStore('playback', (state) => state.sentenceIndex + 1);
+  const total = useAppStore('playback', (state) => state.sentences.length);
+  const selection = useAppStore('playback', (state) => state.selection);
+  return (
+    <>
+      {selection && <SelectionChip selection={selection} />}
+      <PlaybackStatusChip />
+      <AppText
+        variant="overline"
+        color="accentText"
+        accessibilityLabel={t('player.sentenceCounterLabel', { number, total })}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {t('player.sentenceCounterShort', { number, total })}
+      </AppText>
+    </>
+  );
+}
+
+interface FullScreenLayoutProps {
+  item: MediaItem;
+  gestures: PlayerGestures;
+  openSheet: OpenSheet;
+  onExitFullScreen: () => void;
+}
+
+export function FullScreenLayout({
+  item,
+  gestures: { areControlsVisible, feedback, shownLevel },
+  openSheet,
+  onExitFullScreen,
+}: FullScreenLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { VideoSurface } = useServices().mediaPlayerProvider;
+  const phase = useAppStore('playback', (state) => state.phase);
+  const sentence = useCurrentSentence();
+  const { height: controlsHeight, onLayout: onControlsLayout } = useLayoutSize();
+
+  // Without the controls, the subtitle moves down into their place.
+  const subtitleOffset = areControlsVisible ? 0 : controlsHeight;
+  const subtitleStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: withTiming(subtitleOffset, { duration: MOTION_DURATION_MS }) }],
+  }));
+  const margins = {
+    marginTop: insets.top,
+    marginLeft: insets.left,
+    marginRight: insets.right,
+    marginBottom: Math.max(insets.bottom, 10),
+  };
+
+  return (
+    <ColorSchemeContext value="dark">
+      <View style={styles.screen}>
+        <StatusBar hidden />
+        <VideoSurface style={StyleSheet.absoluteFill} />
+        <FadingView isVisible={areControlsVisible} style={StyleSheet.absoluteFill}>
+          <LinearGradient
+            colors={[scrim, transparentScrim, transparentScrim, scrim, scrim]}
+            locations={[0, 0.34, 0.48, 0.84, 1]}
+            style={StyleSheet.absoluteFill}
+          />
+        </FadingView>
+        <GestureLayer />
+        <View style={[styles.content, margins, TOUCH_STYLES.childrenOnly]}>
+          <FadingView isVisible={areControlsVisible}>
+            <PlayerHeader item={item} isFolderHidden>
+              {sentence && <SentenceStatus />}
+              <IconButton
+                icon={Minimize}
+                label={t('player.exitFullScreen')}
+                onPress={onExitFullScreen}
+              />
+            </PlayerHeader>
+          </FadingView>
+          <View style={[styles.center, TOUCH_STYLES.childrenOnly]}>
+            {phase.kind === 'finished' && <FinishedAction />}
+            {phase.kind === 'countdown' && (
+              <View style={styles.ring}>
+                <CountdownRing countdown={phase} size={RING_SIZE} />
+              </View>
+            )}
+            <GestureFeedback feedback={feedback} level={shownLevel} top={12} />
+          </View>
+          <Animated.View style={[TOUCH_STYLES.childrenOnly, subtitleStyle]}>
+            {sentence && phase.kind !== 'finished' && <SubtitleOverlay sentence={sentence} />}
+          </Animated.View>
+          <FadingView isVisible={areControlsVisible} onLayout={onControlsLayout}>
+            <FullScreenControls openSheet={openSheet} />
+          </FadingView>
+        </View>
+      </View>
+    </ColorSchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: VIDEO_COLORS.letterbox },
+  content: { flex: 1 },
+  center: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  ring: {
+    padding: 6,
+    borderRadius: RING_SIZE,
+    backgroundColor: VIDEO_COLORS.panel,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Sentence } from '../../../domain/segmentation/types';
+import { MIN_TOUCH_SIZE, RADII } from '../../../theme/metrics';
+import { RevealTextButton } from '../RevealTextButton';
+import { ScrollingSentenceText } from '../ScrollingSentenceText';
+import { TOUCH_STYLES } from '../touchStyles';
+import { useSentenceReveal } from '../useSentenceReveal';
+import { VIDEO_COLORS } from './videoColors';
+
+const WIDTH_RATIO = 0.8;
+const HEIGHT_RATIO = 0.22;
+const MAX_FONT_SIZE = 26;
+
+/** The sentence's text over the full-screen picture. */
+export function SubtitleOverlay({ sentence }: { sentence: Sentence }): ReactElement | null {
+  const { width, height } = useWindowDimensions();
+  const { isTextVisible, revealText } = useSentenceReveal(sentence);
+  if (!sentence.text) return null;
+
+  return (
+    <View
+      style={[
+        styles.panel,
+        isTextVisible && styles.textPanel,
+        { maxWidth: width * WIDTH_RATIO },
+        TOUCH_STYLES.childrenOnly,
+      ]}
+    >
+      {isTextVisible ? (
+        <ScrollingSentenceText
+          key={sentence.startMs}
+          text={sentence.text}
+          width={width * WIDTH_RATIO}
+          maxHeight={height * HEIGHT_RATIO}
+          maxFontSize={MAX_FONT_SIZE}
+          isCentered
+        />
+      ) : (
+        <RevealTextButton maxHeight={MIN_TOUCH_SIZE} onPress={revealText} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { alignSelf: 'center', borderRadius: RADII.card, backgroundColor: VIDEO_COLORS.panel },
+  textPanel: { paddingHorizontal: 14, paddingVertical: 2, borderRadius: RADII.chip },
+});
