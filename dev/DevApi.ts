@@ -1,13 +1,13 @@
 import type { Services } from '../src/services/Services';
 import type { Stores } from '../src/stores/createStores';
+import type { StartupStore } from '../src/stores/startupStore';
 import type { ExternalDrive } from './browser/externalDrive';
 import type { DevControls } from './controls/createDevControls';
 
 /** `globalThis.sayback`, for end-to-end tests and the JavaScript console. */
 export interface DevApi {
-  /** `ready` once the stores exist and the sample course, if requested, is imported and analyzed. */
-  status: 'starting' | 'ready' | 'failed';
-  /** Throws until the database is open. */
+  readonly startupStore: StartupStore;
+  /** Throws until the startup status is `ready`. */
   readonly stores: Stores;
   readonly services: Services;
   readonly controls: DevControls;

@@ -4,17 +4,33 @@ import { Platform } from 'react-native';
 import { createApp } from '../src/core/createApp';
 import { ServicesContext } from '../src/hooks/useServices';
 import type { Stores } from '../src/stores/createStores';
+import type { StartupStore } from '../src/stores/startupStore';
 import { createBrowserPlatform } from './browser/createBrowserPlatform';
 import { createDevControls } from './controls/createDevControls';
+import type { FaultStore } from './controls/faults';
 import { applyPendingReset } from './controls/resetApp';
 import type { DevPlatform } from './DevPlatform';
 import { DevMenu } from './menu/DevMenu';
+import { claimFirstLaunch, importSamples } from './samples/importSamples';
+import { waitForState } from './waitForState';
 
 async function loadPlatform(): Promise<DevPlatform> {
   if (Platform.OS === 'web') return createBrowserPlatform();
   // The native modules throw when a browser loads them.
   const { createPhonePlatform } = await import('./phone/createPhonePlatform');
   return createPhonePlatform();
+}
+
+async function seedLibrary(startupStore: StartupStore, faults: FaultStore): Promise<void> {
+  const { databaseOpen, databaseWrite, copy } = faults.getState();
+  if (databaseOpen !== 'none') return;
+  const { phase } = await waitForState(startupStore, (state) => state.phase.status !== 'loading');
+  if (phase.status !== 'ready') return;
+
+  // These faults are meant for what a test does after the import.
+  faults.setState({ databaseWrite: 'none', copy: 'none' });
+  await importSamples(phase.stores);
+  faults.setState({ databaseWrite, copy });
 }
 
 export async function createDevApp(): Promise<ComponentType> {
@@ -24,7 +40,7 @@ export async function createDevApp(): Promise<ComponentType> {
   const { RootComponent, startupStore } = createApp(services);
 
   globalThis.sayback = {
-    status: 'starting',
+    startupStore,
     services,
     controls,
     get stores(): Stores {
@@ -38,10 +54,10 @@ export async function createDevApp(): Promise<ComponentType> {
     },
   };
 
-  startupStore.subscribe(({ phase }, { phase: previousPhase }) => {
-    if (phase === previousPhase) return;
-    sayback.status = phase.status === 'loading' ? 'starting' : phase.status;
-  });
+  // The screens mount after the import, so that its sheet never appears.
+  const isFirstLaunch = await claimFirstLaunch(services.keyValueStore);
+  if (isFirstLaunch && platform.launchOptions.shouldSeed)
+    await seedLibrary(startupStore, controls.faults);
 
   return function DevRoot() {
     return (

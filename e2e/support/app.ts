@@ -15,11 +15,15 @@ async function waitForStartup(page: Page): Promise<void> {
   await page.waitForFunction(() => {
     const api: DevApi | undefined = globalThis.sayback;
     if (!api || !document.querySelector('#root > *')) return false;
-    return api.status !== 'starting' || api.controls.faults.getState().databaseOpen === 'stalled';
+    const faults = api.controls.faults.getState();
+    const { phase } = api.startupStore.getState();
+    if (phase.status === 'loading') return faults.databaseOpen === 'stalled';
+    if (phase.status === 'failed' || faults.analysis === 'stalled') return true;
+    return phase.stores.analysis.getState().runningItemId === null;
   });
 }
 
-/** Resolves when the app is ready, has failed to start, or is held by a `databaseOpen` fault. */
+/** Resolves when the app is on screen and no analysis runs, or when a fault prevents that. */
 export async function launchApp(page: Page, options: AppOptions = {}): Promise<void> {
   const { seed = 'samples', faults = {}, showDevMenu = false } = options;
   // Metro pushes hot updates and reloads through these sockets. The handler connects them to nothing.
