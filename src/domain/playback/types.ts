@@ -7,7 +7,8 @@ export type PlaybackPhase =
   | { kind: 'stoppedAtEnd' }
   /** `deadlineMs` is on the scale of `Clock.getMonotonicTimeMs`. */
   | { kind: 'countdown'; durationMs: number; deadlineMs: number }
-  | { kind: 'finished' };
+  /** `shouldContinue`: playback ran into the end in a mode that leads to the next lesson. */
+  | { kind: 'finished'; shouldContinue: boolean };
 
 /** Restricts playback to some sentences. A passage repeats; starred practice runs once. */
 export type PracticeSelection = { kind: 'starred' } | { kind: 'passage'; range: TimeRange };

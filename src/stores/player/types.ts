@@ -88,7 +88,7 @@ export interface PlaybackActions extends PositionSource {
   setFreePlayback(isEnabled: boolean): void;
   /** Call on leaving the Player. */
   savePosition(): void;
-  /** Opens and plays `findNextItem` of the open item, if there is one. */
+  /** Opens and plays `findNextAvailableItem` of the open item, if there is one. */
   playNextItem(): void;
 }
 

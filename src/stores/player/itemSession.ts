@@ -1,0 +1,140 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { findNextAvailableItem } from '../../domain/library/itemQueries';
+import type { MediaItem } from '../../domain/library/types';
+import { isItemFinished } from '../../domain/playback/selectors';
+import type { Track } from '../../domain/playback/state';
+import type { MediaPlayer } from '../../services/mediaPlayer/MediaPlayer';
+import type { PlaybackController } from './playbackController';
+import type { PlayerDependencies } from './PlayerDependencies';
+import { startPositionSaver, type PositionSaver } from './positionSaver';
+import type { LoadStatus, PlaybackActions } from './types';
+
+/** How long a load may keep the process awake on a locked phone. */
+const LOAD_WAKE_TIMEOUT_MS = 20_000;
+
+interface ItemSessionState
+  extends Pick<PlaybackActions, 'openItem' | 'playNextItem' | 'savePosition'> {
+  itemId: string | null;
+  loadStatus: LoadStatus;
+}
+
+/** Owns the open item: its player, its saved progress and its link to the library. */
+export type ItemSession = StoreApi<ItemSessionState>;
+
+export function createItemSession(
+  dependencies: PlayerDependencies,
+  controller: PlaybackController,
+): ItemSession {
+  const { library, mediaSource, segmentation, services, settings } = dependencies;
+  let player: MediaPlayer | null = null;
+  let positionSaver: PositionSaver | null = null;
+  /** Increases at each unload, which makes a load in progress obsolete. */
+  let generation = 0;
+  let handledPhase = controller.getState().phase;
+
+  const session = createStore<ItemSessionState>(() => ({
+    itemId: null,
+    loadStatus: 'closed',
+    openItem,
+    playNextItem,
+    savePosition: () => positionSaver?.savePosition(),
+  }));
+
+  function unloadItem(itemId: string | null, loadStatus: LoadStatus): void {
+    generation++;
+    positionSaver?.stopSaving();
+    positionSaver = null;
+    controller.detachPlayer();
+    player?.release();
+    player = null;
+    if (loadStatus !== 'loading') services.audioFocus.releaseFocus();
+    session.setState({ itemId, loadStatus });
+  }
+
+  function getTrack({ durationMs, sensitivity }: MediaItem): Track {
+    const { sentences, waveform } = segmentation.getState();
+    return { durationMs: durationMs ?? 0, sentences, waveform, sensitivity };
+  }
+
+  function startItem(item: MediaItem, loadedPlayer: MediaPlayer): void {
+    loadedPlayer.addListener((event) => {
+      if (event.type === 'failed' && loadedPlayer === player) unloadItem(item.id, 'unplayable');
+    });
+    controller.attachPlayer(loadedPlayer);
+    const positionMs = item.finishedAt === null ? item.lastPositionMs : 0;
+    controller.dispatchEvent({ type: 'itemLoaded', track: getTrack(item), positionMs });
+    positionSaver = startPositionSaver(dependencies, controller, item.id);
+    session.setState({ loadStatus: 'ready' });
+  }
+
+  async function loadItem(itemId: string): Promise<void> {
+    const loadGeneration = generation;
+    const isObsolete = (): boolean => generation !== loadGeneration;
+    try {
+      const [source] = await Promise.all([
+        mediaSource.getState().openMediaSource(itemId),
+        segmentation.getState().loadItem(itemId),
+      ]);
+      if (isObsolete()) return;
+      if (source.status !== 'ready') {
+        return unloadItem(itemId, source.status === 'unavailable' ? 'missing' : 'unplayable');
+      }
+      const { mediaType } = library.getState().items[itemId];
+      const loadingPlayer = services.mediaPlayerProvider.createPlayer(mediaType);
+      player = loadingPlayer;
+      await loadingPlayer.loadSource(source.uri);
+      if (!isObsolete()) startItem(library.getState().items[itemId], loadingPlayer);
+    } catch {
+      if (!isObsolete()) unloadItem(itemId, 'unplayable');
+    }
+  }
+
+  async function openItem(itemId: string, options?: { shouldPlay: boolean }): Promise<void> {
+    if (!(itemId in library.getState().items)) return;
+    const { itemId: openItemId, loadStatus } = session.getState();
+    const isOpen = openItemId === itemId && (loadStatus === 'loading' || loadStatus === 'ready');
+    if (!isOpen) unloadItem(itemId, 'loading');
+    if (options?.shouldPlay) controller.dispatchEvent({ type: 'playRequested' });
+    if (isOpen) return;
+
+    const allowSuspension = services.clock.startTimer(LOAD_WAKE_TIMEOUT_MS, () => undefined, {
+      keepProcessAwake: true,
+    });
+    await loadItem(itemId);
+    allowSuspension();
+  }
+
+  function playNextItem(): void {
+    const { itemId } = session.getState();
+    const nextItem = itemId && findNextAvailableItem(library.getState().items, itemId);
+    if (nextItem) void openItem(nextItem.id, { shouldPlay: true });
+  }
+
+  function followLibrary(): void {
+    const { itemId, loadStatus } = session.getState();
+    if (itemId === null) return;
+    const item = library.getState().items[itemId];
+    if (!item) return unloadItem(null, 'closed');
+    if (loadStatus !== 'ready' || segmentation.getState().itemId !== itemId) return;
+    const track = getTrack(item);
+    if (!shallow(track, controller.getState().track)) {
+      controller.dispatchEvent({ type: 'trackChanged', track });
+    }
+  }
+
+  function continueWithNextItem(): void {
+    const state = controller.getState();
+    const { phase } = state;
+    if (phase === handledPhase) return;
+    handledPhase = phase;
+    const shouldContinue = phase.kind === 'finished' && phase.shouldContinue && isItemFinished(state);
+    if (shouldContinue && settings.getState().settings.playNextLesson) playNextItem();
+  }
+
+  controller.addStateListener(continueWithNextItem);
+  library.subscribe(followLibrary);
+  segmentation.subscribe(followLibrary);
+  return session;
+}
