@@ -9,7 +9,10 @@ export async function readRecordings(database: Database, itemId: string): Promis
      FROM recordings WHERE itemId = ? ORDER BY rowid DESC`,
     [itemId],
   );
-  return rows.map(({ bucketMs, peaks, ...fields }) => ({ ...fields, waveform: { bucketMs, peaks } }));
+  return rows.map(({ bucketMs, peaks, ...fields }) => ({
+    ...fields,
+    waveform: { bucketMs, peaks },
+  }));
 }
 
 export async function readRecordingFileUris(database: Database): Promise<string[]> {

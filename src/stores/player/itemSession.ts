@@ -14,8 +14,10 @@ import type { LoadStatus, PlaybackActions } from './types';
 /** How long a load may keep the process awake on a locked phone. */
 const LOAD_WAKE_TIMEOUT_MS = 20_000;
 
-interface ItemSessionState
-  extends Pick<PlaybackActions, 'openItem' | 'playNextItem' | 'savePosition'> {
+interface ItemSessionState extends Pick<
+  PlaybackActions,
+  'openItem' | 'playNextItem' | 'savePosition'
+> {
   itemId: string | null;
   loadStatus: LoadStatus;
 }
@@ -129,7 +131,8 @@ export function createItemSession(
     const { phase } = state;
     if (phase === handledPhase) return;
     handledPhase = phase;
-    const shouldContinue = phase.kind === 'finished' && phase.shouldContinue && isItemFinished(state);
+    const shouldContinue =
+      phase.kind === 'finished' && phase.shouldContinue && isItemFinished(state);
     if (shouldContinue && settings.getState().settings.playNextLesson) playNextItem();
   }
 
