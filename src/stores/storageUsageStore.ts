@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FileStorage } from '../services/fileStorage/FileStorage';
+import { MEDIA_DIRECTORY } from './library/mediaFiles';
 
-const STORAGE_DIRECTORIES = ['media', 'recordings'];
+const STORAGE_DIRECTORIES = [MEDIA_DIRECTORY, 'recordings'];
 
 interface StorageUsageState {
   /** The size of the imported media and the recordings; null until it has been measured. */

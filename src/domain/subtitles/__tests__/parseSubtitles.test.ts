@@ -1,5 +1,3 @@
-import './restoreNodeTextDecoder';
-
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
