@@ -1,6 +1,8 @@
 import { chromium, type Page } from '@playwright/test';
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
+
+import { findChromium } from '../e2e/support/findChromium';
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 /** The centre of the bars in the coordinates of mark.svg. */
@@ -50,17 +52,6 @@ const IMAGE_VARIANTS: ImageVariant[] = [
     css: '#tile { fill: #FFD166 } #edge { fill: #C08F21 }',
   },
 ];
-
-function findChromium(): string {
-  const candidates = String(process.env.PATH)
-    .split(path.delimiter)
-    .flatMap((directory) =>
-      ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)),
-    );
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath) throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set.');
-  return executablePath;
-}
 
 function cropSvg(svg: string, cropSize: number): string {
   const viewBox = [BARS_CENTER.x - cropSize / 2, BARS_CENTER.y - cropSize / 2, cropSize, cropSize];
