@@ -1,5 +1,5 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -30,6 +30,8 @@ export function Sheet({ onClose, height, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
+  // The library misplaces an open sheet when its inset changes, as it would on rotation.
+  const [topInset] = useState(insets.top + TOP_GAP);
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
 
@@ -60,7 +62,7 @@ export function Sheet({ onClose, height, children }: SheetProps): ReactElement {
       animationConfigs={ANIMATION}
       enableDynamicSizing={height === undefined}
       snapPoints={height === undefined ? undefined : [height]}
-      topInset={insets.top + TOP_GAP}
+      topInset={topInset}
       keyboardBlurBehavior="restore"
       backdropComponent={SheetBackdrop}
       backgroundStyle={styles.background}
