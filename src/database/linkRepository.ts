@@ -1,15 +1,11 @@
 import type { LinkExclusion } from '../domain/library/types';
 import type { Database } from '../services/database/Database';
 
-export async function readExcludedPaths(
-  database: Database,
-  rootFolderId: string,
-): Promise<Set<string>> {
-  const rows = await database.queryRows<{ relativePath: string }>(
-    'SELECT relativePath FROM linkExclusions WHERE rootFolderId = ?',
+export function readExclusions(database: Database, rootFolderId: string): Promise<LinkExclusion[]> {
+  return database.queryRows<LinkExclusion>(
+    'SELECT rootFolderId, relativePath, fileName, sizeBytes FROM linkExclusions WHERE rootFolderId = ?',
     [rootFolderId],
   );
-  return new Set(rows.map((row) => row.relativePath));
 }
 
 export async function writeExclusions(
@@ -18,8 +14,9 @@ export async function writeExclusions(
 ): Promise<void> {
   if (exclusions.length === 0) return;
   await database.runStatement(
-    `INSERT OR IGNORE INTO linkExclusions (rootFolderId, relativePath)
-     SELECT value ->> 'rootFolderId', value ->> 'relativePath' FROM json_each(?)`,
+    `INSERT OR REPLACE INTO linkExclusions (rootFolderId, relativePath, fileName, sizeBytes)
+     SELECT value ->> 'rootFolderId', value ->> 'relativePath', value ->> 'fileName', value ->> 'sizeBytes'
+     FROM json_each(?)`,
     [JSON.stringify(exclusions)],
   );
 }

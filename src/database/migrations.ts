@@ -44,6 +44,8 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE linkExclusions (
     rootFolderId TEXT NOT NULL REFERENCES folders (id) ON DELETE CASCADE,
     relativePath TEXT NOT NULL,
+    fileName TEXT,
+    sizeBytes INTEGER,
     PRIMARY KEY (rootFolderId, relativePath)
   ) WITHOUT ROWID;
 

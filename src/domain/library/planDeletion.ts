@@ -1,4 +1,5 @@
 import { collectSubtreeIds, findLinkedRoot, isLinkedRoot } from './folderTree';
+import { createItemExclusion } from './linkMatching';
 import type { Folder, Library, LibraryChange, LinkExclusion, MediaItem } from './types';
 
 export interface LibrarySelection {
@@ -51,20 +52,26 @@ export function summarizeDeletion(library: Library, selection: LibrarySelection)
 export function planDeletion(library: Library, selection: LibrarySelection): DeletionPlan {
   const { folders, items } = collectDeleted(library, selection);
   const deletedFolderIds = new Set(folders.map((folder) => folder.id));
+  const exclusions: LinkExclusion[] = [];
 
-  function excludePath(folderId: string, relativePath: string | null): LinkExclusion[] {
+  function findRemainingRootId(folderId: string): string | null {
     const root = findLinkedRoot(library.folders, folderId);
-    const isNeeded = root !== null && relativePath !== null && !deletedFolderIds.has(root.id);
-    return isNeeded ? [{ rootFolderId: root.id, relativePath }] : [];
+    return root && !deletedFolderIds.has(root.id) ? root.id : null;
+  }
+
+  for (const { id, relativePath } of folders) {
+    const rootFolderId = findRemainingRootId(id);
+    if (rootFolderId && relativePath) exclusions.push({ rootFolderId, relativePath });
+  }
+  for (const item of items) {
+    const rootFolderId = item.linked && findRemainingRootId(item.folderId);
+    if (rootFolderId) exclusions.push(createItemExclusion(rootFolderId, item));
   }
 
   return {
     deletedFolderIds: [...deletedFolderIds],
     deletedItemIds: items.map((item) => item.id),
-    exclusions: [
-      ...folders.flatMap((folder) => excludePath(folder.id, folder.relativePath)),
-      ...items.flatMap((item) => (item.linked ? excludePath(item.folderId, item.fileUri) : [])),
-    ],
+    exclusions,
     storedPaths: items.filter((item) => !item.linked).map((item) => item.fileUri),
     bookmarks: folders.filter(isLinkedRoot).map((root) => root.bookmark),
   };

@@ -1,6 +1,7 @@
 import { createFolder, createItem } from './createEntities';
-import { guessMediaType, joinPath } from './fileNames';
+import { guessMediaType } from './fileNames';
 import { collectSubtreeIds, listFolderPath } from './folderTree';
+import { listDirectoryPaths, matchLinkedFiles } from './linkMatching';
 import { deriveFolderName } from './names';
 import { getNextSortIndex } from './ordering';
 import type {
@@ -8,6 +9,7 @@ import type {
   Folder,
   Library,
   LibraryChange,
+  LinkExclusion,
   MediaItem,
   ScannedFile,
 } from './types';
@@ -17,41 +19,6 @@ interface RescanPlan extends Required<
 > {
   /** How many of the existing items were found. */
   matchedCount: number;
-}
-
-/** The paths of the root and of each directory down to the file's own. */
-export function listDirectoryPaths({ directoryNames }: ScannedFile): string[] {
-  const paths = [''];
-  for (const name of directoryNames) paths.push(joinPath(paths[paths.length - 1], name));
-  return paths;
-}
-
-export function isExcluded(file: ScannedFile, excludedPaths: ReadonlySet<string>): boolean {
-  return [file.relativePath, ...listDirectoryPaths(file)].some((path) => excludedPaths.has(path));
-}
-
-/** Pairs files with items by relative path, then by name and size. */
-function matchFiles(items: MediaItem[], files: ScannedFile[]): Map<ScannedFile, MediaItem> {
-  const filesByPath = new Map(files.map((file) => [file.relativePath, file]));
-  const matches = new Map<ScannedFile, MediaItem>();
-  const unmatchedItemsByIdentity = new Map<string, MediaItem[]>();
-  for (const item of items) {
-    const file = filesByPath.get(item.fileUri);
-    const identity = `${item.sizeBytes}/${item.fileName}`;
-    if (file) matches.set(file, item);
-    else
-      unmatchedItemsByIdentity.set(identity, [
-        ...(unmatchedItemsByIdentity.get(identity) ?? []),
-        item,
-      ]);
-  }
-  for (const file of files.filter((candidate) => !matches.has(candidate))) {
-    const item = unmatchedItemsByIdentity
-      .get(`${file.sizeBytes}/${file.name.normalize('NFC')}`)
-      ?.shift();
-    if (item) matches.set(file, item);
-  }
-  return matches;
 }
 
 function refreshItem(item: MediaItem, file: ScannedFile, folderId: string): MediaItem {
@@ -80,7 +47,7 @@ export function planRescan(
   library: Library,
   root: Folder,
   scannedFiles: ScannedFile[],
-  excludedPaths: ReadonlySet<string>,
+  exclusions: LinkExclusion[],
   { createId, createdAt, untitledName }: EntityContext,
 ): RescanPlan {
   const subtreeIds = collectSubtreeIds(library.folders, [root.id]);
@@ -113,21 +80,18 @@ export function planRescan(
     return parentId;
   }
 
-  const files = scannedFiles.filter((file) => !isExcluded(file, excludedPaths));
-  const matches = matchFiles(
-    storedItems.filter((item) => item.linked),
-    files,
-  );
+  const linkedItems = storedItems.filter((item) => item.linked);
+  const matches = matchLinkedFiles(linkedItems, exclusions, scannedFiles);
   const itemsById = new Map(
     storedItems.map((item) => [item.id, { ...item, available: !item.linked }]),
   );
   let itemSortIndex = getNextSortIndex(library.items);
-  for (const file of files) {
+  for (const { file, item: storedItem } of matches) {
     const mediaType = guessMediaType(file.name);
     if (mediaType === null) continue;
     const folderId = ensureFolder(file);
     const item =
-      matches.get(file) ??
+      storedItem ??
       createItem({
         id: createId(),
         folderId,
@@ -155,6 +119,6 @@ export function planRescan(
     deletedFolderIds: folders
       .filter((folder) => !folder.available && !occupiedFolders.has(folder))
       .map((folder) => folder.id),
-    matchedCount: matches.size,
+    matchedCount: matches.filter((match) => match.item !== null).length,
   };
 }

@@ -62,10 +62,13 @@ export interface Library {
   items: Readonly<Record<string, MediaItem>>;
 }
 
-/** A file or directory of a linked root that a rescan must not add again. */
+/** A path in a linked root that a rescan skips: deleted, copied, or subtitles already offered. */
 export interface LinkExclusion {
   rootFolderId: string;
   relativePath: string;
+  /** These two identify a media file after it has moved. */
+  fileName?: string | null;
+  sizeBytes?: number | null;
 }
 
 /** Everything that one transaction writes. */

@@ -105,3 +105,12 @@ export function listOfferedAttachments(entries: Iterable<ImportEntry>): Subtitle
   }
   return [...attachmentsByItemId.values()];
 }
+
+/** The learner can then pick another item for each of those files. */
+export function withdrawOffers(entryList: EntryList, deletedItemIds: ReadonlySet<string>): void {
+  for (const entry of entryList.store.getState().entries.values()) {
+    if (entry.status === 'subtitleOffered' && deletedItemIds.has(entry.itemId)) {
+      entryList.updateEntry(entry.id, { status: 'subtitleUnmatched' });
+    }
+  }
+}

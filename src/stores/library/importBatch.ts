@@ -4,7 +4,7 @@ import { getNextSortIndex } from '../../domain/library/ordering';
 import type { Folder, Library, MediaItem } from '../../domain/library/types';
 import { copyMediaFile } from './copyMediaFile';
 import { createEntityContext, type LibraryDependencies } from './dependencies';
-import type { EntryList, SourceFile } from './importEntries';
+import type { EntryList, EntryProgress, SourceFile } from './importEntries';
 import { deleteStoredFiles } from './mediaFiles';
 
 export interface ImportTask {
@@ -115,13 +115,12 @@ export async function importBatch(
     await services.fileStorage.discardTemporaryCopy(task.file).catch(() => undefined);
   }
 
+  let unrecordedProgress: EntryProgress = { status: 'cancelled' };
   const change = await library
     .getState()
     .commitChange((current) => planRecords(current, context, copiedTasks))
     .catch(() => {
-      copiedTasks.forEach(({ entryId }) =>
-        entryList.updateEntry(entryId, { status: 'rejected', reason: 'saveFailed' }),
-      );
+      unrecordedProgress = { status: 'rejected', reason: 'saveFailed' };
       return null;
     });
   importFolders.markSaved(change?.folders ?? []);
@@ -133,8 +132,9 @@ export async function importBatch(
       continue;
     }
     await deleteStoredFiles(services.fileStorage, [item.fileUri]);
-    if (entryList.getEntry(entryId)?.status === 'copying')
-      entryList.updateEntry(entryId, { status: 'cancelled' });
+    if (entryList.getEntry(entryId)?.status === 'copying') {
+      entryList.updateEntry(entryId, unrecordedProgress);
+    }
   }
   return [...recordedIds];
 }

@@ -11,6 +11,7 @@ import { createTaskQueue } from '../../utils/taskQueue';
 import {
   attachSubtitles,
   listOfferedAttachments,
+  withdrawOffers,
   type SubtitleAttachment,
 } from './attachSubtitles';
 import type { LibraryDependencies } from './dependencies';
@@ -121,13 +122,11 @@ export function createImportStore(dependencies: LibraryDependencies): ImportStor
     destination: ImportDestination,
     files: (SourceFile & { directoryNames?: string[] })[],
   ): Promise<void> {
-    const sources = entryList
-      .addEntries(files)
-      .map(({ id, file }, index) => ({
-        entryId: id,
-        file,
-        directoryNames: files[index].directoryNames ?? [],
-      }));
+    const sources = entryList.addEntries(files).map(({ id, file }, index) => ({
+      entryId: id,
+      file,
+      directoryNames: files[index].directoryNames ?? [],
+    }));
     return enqueueImport(() => runImport(dependencies, entryList, { destination, sources }));
   }
 
@@ -212,6 +211,9 @@ export function createImportStore(dependencies: LibraryDependencies): ImportStor
   }));
 
   entryList.store.subscribe((entryListState) => store.setState(entryListState));
+  library.getState().addChangeListener(({ deletedItemIds }) => {
+    if (deletedItemIds) withdrawOffers(entryList, new Set(deletedItemIds));
+  });
   services.incomingFiles.addListener((files) => void store.getState().importFiles(files));
   return store;
 }

@@ -162,7 +162,7 @@ export function createLinkStore(
     );
     if (
       !hasItems ||
-      planRescan(current, root, files, new Set(), createEntityContext(services)).matchedCount > 0
+      planRescan(current, root, files, [], createEntityContext(services)).matchedCount > 0
     )
       return true;
     return dialog.getState().requestConfirmation({

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { findLinkedRoot } from '../../domain/library/folderTree';
+import { createItemExclusion } from '../../domain/library/linkMatching';
 import type { Library, LibraryChange, MediaItem } from '../../domain/library/types';
 import { copyMediaFile, type CopiedMedia } from './copyMediaFile';
 import type { LibraryDependencies } from './dependencies';
@@ -31,7 +32,7 @@ function planLocalCopy(
   if (root === null) return null;
   return {
     items: [{ ...item, fileUri, sizeBytes, linked: false, available: true, downloaded: true }],
-    exclusions: [{ rootFolderId: root.id, relativePath: item.fileUri }],
+    exclusions: [createItemExclusion(root.id, item)],
   };
 }
 

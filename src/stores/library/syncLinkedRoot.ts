@@ -1,15 +1,16 @@
-import { readExcludedPaths } from '../../database/linkRepository';
+import { readExclusions } from '../../database/linkRepository';
 import { splitIntoBatches } from '../../domain/library/batches';
 import { isSubtitleFile } from '../../domain/library/fileNames';
 import { collectSubtreeIds } from '../../domain/library/folderTree';
-import { isExcluded, listDirectoryPaths, planRescan } from '../../domain/library/planRescan';
+import { listDirectoryPaths } from '../../domain/library/linkMatching';
+import { planRescan } from '../../domain/library/planRescan';
 import { createSubtitleMatcher } from '../../domain/library/subtitleMatching';
 import type { Folder, Library, MediaItem, ScannedFile } from '../../domain/library/types';
 import type { MediaProbe } from '../../services/audioAnalyzer/AudioAnalyzer';
 import { createEntityContext, type LibraryDependencies } from './dependencies';
 import { probeMedia } from './probeMedia';
 
-export interface LinkedSubtitle {
+interface LinkedSubtitle {
   file: ScannedFile;
   itemId: string;
   /** False when an earlier scan has offered it. */
@@ -32,10 +33,10 @@ export async function saveScan(
     const root = getRoot(current);
     if (root === null) return null;
     // Read in the write queue, so that an item deleted during the scan is not added again.
-    const excludedPaths = await connection.runQuery((database) =>
-      readExcludedPaths(database, rootFolderId),
+    const exclusions = await connection.runQuery((database) =>
+      readExclusions(database, rootFolderId),
     );
-    return planRescan(current, root, files, excludedPaths, createEntityContext(services));
+    return planRescan(current, root, files, exclusions, createEntityContext(services));
   });
 }
 
@@ -45,9 +46,10 @@ export async function collectSubtitles(
   rootFolderId: string,
   files: ScannedFile[],
 ): Promise<LinkedSubtitle[]> {
-  const excludedPaths = await connection.runQuery((database) =>
-    readExcludedPaths(database, rootFolderId),
+  const exclusions = await connection.runQuery((database) =>
+    readExclusions(database, rootFolderId),
   );
+  const offeredPaths = new Set(exclusions.map((exclusion) => exclusion.relativePath));
   const { folders } = library.getState();
   const folderIdsByPath = new Map(
     [...collectSubtreeIds(folders, [rootFolderId])].map((id) => [folders[id].relativePath, id]),
@@ -59,16 +61,20 @@ export async function collectSubtitles(
       const folderId = folderIdsByPath.get(listDirectoryPaths(file).at(-1) ?? '') ?? null;
       const item = matchSubtitle(file.name, folderId);
       const isOffered = item?.available && item.segSource !== 'subtitle';
-      return isOffered ? [{ file, itemId: item.id, isNew: !isExcluded(file, excludedPaths) }] : [];
+      return isOffered
+        ? [{ file, itemId: item.id, isNew: !offeredPaths.has(file.relativePath) }]
+        : [];
     });
 
-  const exclusions = subtitles
+  const newExclusions = subtitles
     .filter(({ isNew }) => isNew)
     .map(({ file }) => ({ rootFolderId, relativePath: file.relativePath }));
   await library
     .getState()
     .commitChange((current) =>
-      exclusions.length > 0 && rootFolderId in current.folders ? { exclusions } : null,
+      newExclusions.length > 0 && rootFolderId in current.folders
+        ? { exclusions: newExclusions }
+        : null,
     );
   return subtitles;
 }

@@ -1,0 +1,53 @@
+import { createTestLibrary } from '../../../test-utils/createTestLibrary';
+import { findContinueItem, findNextAvailableItem, searchItems } from '../itemQueries';
+
+describe('findNextAvailableItem', () => {
+  const { items } = createTestLibrary({
+    items: [
+      { id: 'a' },
+      { id: 'b', available: false },
+      { id: 'c' },
+      { id: 'd', folderId: 'other' },
+    ],
+  });
+
+  test('skips an unavailable item', () => {
+    expect(findNextAvailableItem(items, 'a').id).toBe('c');
+  });
+
+  test('does not leave the folder', () => {
+    expect(findNextAvailableItem(items, 'c')).toBeNull();
+  });
+});
+
+describe('findContinueItem', () => {
+  test('is the available item played last', () => {
+    const { items } = createTestLibrary({
+      items: [
+        { id: 'a', lastPlayedAt: '2027-01-02T00:00:00.000Z' },
+        { id: 'b', lastPlayedAt: '2027-01-01T00:00:00.000Z' },
+        { id: 'c', lastPlayedAt: '2027-01-03T00:00:00.000Z', available: false },
+      ],
+    });
+
+    expect(findContinueItem(items).id).toBe('a');
+  });
+
+  test('is null before anything was played', () => {
+    expect(findContinueItem(createTestLibrary({ items: [{ id: 'a' }] }).items)).toBeNull();
+  });
+});
+
+test.each([
+  ['MARCHE lecon', ['Leçon 3 · Au marché']],
+  ['第1', ['第１課']],
+  ['%', ['100%']],
+  ['.*', []],
+  ['  ', []],
+])('searchItems for "%s" finds %j', (query, titles) => {
+  const library = createTestLibrary({
+    items: [{ id: 'Leçon 3 · Au marché' }, { id: '第１課' }, { id: '100%' }],
+  });
+
+  expect(searchItems(library, query).map((item) => item.title)).toEqual(titles);
+});

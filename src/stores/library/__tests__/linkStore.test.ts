@@ -1,0 +1,302 @@
+import { createLibraryFixture, SUBTITLE_TEXT } from '../../../test-utils/createLibraryFixture';
+import { flushPromises } from '../../../test-utils/FakeClock';
+
+const FILES = { 'Season 1/1.mp4': { sizeBytes: 100 }, 'Season 1/2.mp4': { sizeBytes: 200 } };
+
+async function createFixture(files = FILES) {
+  const app = await createLibraryFixture();
+  const directory = await app.linkDirectory('Films', files);
+  const rootId = app.getFolder('Films').id;
+  const { fileSystem, directoryAccess } = app.services;
+  return {
+    ...app,
+    directory,
+    rootId,
+    addFile: (path, options?) => fileSystem.addDirectoryFile(directory, path, options),
+    removeFile: (path) => fileSystem.removeDirectoryEntry(directory, path),
+    breakLink: () => directoryAccess.grants.delete(directory.bookmark),
+    rescanFolder: () => app.stores.links.getState().rescanFolder(rootId),
+    deleteSelection: app.stores.organizer.getState().deleteSelection,
+    relinkFolder(newFiles) {
+      app.prepareDirectory('Moved', newFiles);
+      return app.stores.links.getState().relinkFolder(rootId);
+    },
+  };
+}
+
+describe('linking', () => {
+  test('mirrors the media files and copies nothing', async () => {
+    const app = await createFixture({
+      '10.MP4': {},
+      '2.mp3': {},
+      '._2.mp3': {},
+      'a.pdf': { text: '%PDF' },
+      'Extra/1.mp3': {},
+    });
+
+    expect(app.describeTree()).toEqual(['Films/', '  Extra/', '    1', '  2', '  10']);
+    expect(app.services.fileSystem.listStoredPaths()).toEqual([]);
+  });
+
+  test('probes only the files that are on the device', async () => {
+    const app = await createFixture({ 'here.mp4': {}, 'cloud.mp4': { isDownloaded: false } });
+
+    expect(app.getItem('here').durationMs).toBe(6000);
+    expect(app.getItem('cloud')).toMatchObject({ durationMs: null, downloaded: false });
+  });
+
+  test('a directory is linked only once', async () => {
+    const app = await createFixture();
+    app.services.directoryAccess.nextDirectory = app.directory;
+
+    await app.stores.links.getState().linkDirectory();
+
+    expect(app.getItems()).toMatchObject([{ available: true }, { available: true }]);
+    expect(app.getToastMessage()).toBe('This folder is already linked as “Films”.');
+  });
+
+  test('deleting the root releases its grant', async () => {
+    const app = await createFixture();
+
+    await app.deleteSelection({ folderIds: [app.rootId] });
+
+    expect(app.services.directoryAccess.grants.size).toBe(0);
+  });
+
+  test('a renewed bookmark is stored', async () => {
+    const app = await createFixture();
+    app.services.directoryAccess.grants.set(app.directory.bookmark, {
+      ...app.directory,
+      bookmark: 'renewed',
+    });
+
+    await app.rescanFolder();
+
+    expect(app.getFolder('Films').bookmark).toBe('renewed');
+  });
+});
+
+describe('opening an item', () => {
+  test('starts its first analysis', async () => {
+    const app = await createLibraryFixture((await createFixture()).services);
+
+    await app.openItem(app.getItem('1').id);
+
+    expect(app.getItems().map((item) => item.segStatus)).toEqual(['ready', 'none']);
+  });
+
+  test('downloads a cloud file and learns its duration', async () => {
+    const app = await createFixture({ 'cloud.mp4': { isDownloaded: false } });
+    const itemId = app.getItem('cloud').id;
+    app.services.directoryAccess.downloadGate.pause();
+
+    const opening = app.openItem(itemId);
+    await flushPromises();
+    expect([...app.stores.mediaSource.getState().downloadingItemIds]).toEqual([itemId]);
+    app.services.directoryAccess.downloadGate.resume();
+    await opening;
+
+    expect(app.getItem('cloud')).toMatchObject({ downloaded: true, durationMs: 6000 });
+    expect(app.stores.mediaSource.getState().downloadingItemIds.size).toBe(0);
+  });
+
+  test.each([
+    ['has no decoder', { probeError: 'noDecoder' }],
+    ['is longer than 24 hours', { durationMs: 24 * 60 * 60 * 1000 + 1 }],
+  ])('is unplayable when the file %s', async (_title, options) => {
+    const app = await createFixture({ 'a.mkv': options });
+
+    expect(await app.openItem(app.getItem('a').id)).toEqual({ status: 'unplayable' });
+  });
+
+  test('marks a missing file unavailable', async () => {
+    const app = await createFixture();
+    app.removeFile('Season 1/1.mp4');
+
+    expect(await app.openItem(app.getItem('1').id)).toEqual({ status: 'unavailable' });
+    expect(app.getItem('1').available).toBe(false);
+  });
+
+  test.each(['Lec\u0327on', '100% #1?', 'AC/DC', '日本語 🎧'])(
+    'finds a file and directory named %s',
+    async (name) => {
+      const app = await createFixture({});
+      app.addFile([name, `${name}.mp3`]);
+      await app.rescanFolder();
+
+      expect((await app.openItem(app.getItems()[0].id)).status).toBe('ready');
+    },
+  );
+});
+
+describe('rescanning', () => {
+  test('expanding the folder adds new files and marks missing ones unavailable', async () => {
+    const app = await createFixture();
+    app.stores.folderExpansion.getState().toggleFolder(app.rootId);
+    app.addFile('Season 1/3.mp4');
+    app.removeFile('Season 1/1.mp4');
+
+    app.stores.folderExpansion.getState().toggleFolder(app.rootId);
+    await flushPromises();
+
+    expect(app.getItems().map((item) => [item.title, item.available])).toEqual([
+      ['1', false],
+      ['2', true],
+      ['3', true],
+    ]);
+  });
+
+  test('a deleted item stays deleted', async () => {
+    const app = await createFixture();
+    await app.deleteSelection({ itemIds: [app.getItem('1').id] });
+
+    await app.rescanFolder();
+
+    expect(app.getItem('1')).toBeUndefined();
+  });
+
+  test('an item deleted during the scan stays deleted', async () => {
+    const app = await createFixture();
+
+    await Promise.all([
+      app.rescanFolder(),
+      app.deleteSelection({ itemIds: [app.getItem('1').id] }),
+    ]);
+
+    expect(app.getItem('1')).toBeUndefined();
+  });
+
+  test('a deleted subfolder stays deleted when it gains a file', async () => {
+    const app = await createFixture();
+    await app.deleteSelection({ folderIds: [app.getFolder('Season 1').id] });
+    app.addFile('Season 1/3.mp4');
+
+    await app.rescanFolder();
+
+    expect(app.describeTree()).toEqual(['Films/']);
+  });
+
+  test('a replaced file is probed again', async () => {
+    const app = await createFixture();
+    app.addFile('Season 1/1.mp4', { sizeBytes: 150, durationMs: 9000 });
+
+    await app.rescanFolder();
+
+    expect(app.getItem('1').durationMs).toBe(9000);
+  });
+});
+
+describe('a broken link', () => {
+  test('is unavailable at the next launch and keeps its records', async () => {
+    const app = await createFixture();
+    app.breakLink();
+
+    const nextLaunch = await createLibraryFixture(app.services);
+
+    expect(nextLaunch.getFolder('Films').available).toBe(false);
+    expect(nextLaunch.getItems().map((item) => item.available)).toEqual([false, false]);
+  });
+
+  test('recovers when its bookmark resolves again', async () => {
+    const app = await createFixture();
+    app.breakLink();
+    await app.rescanFolder();
+    app.services.directoryAccess.grants.set(app.directory.bookmark, app.directory);
+
+    const nextLaunch = await createLibraryFixture(app.services);
+
+    expect(
+      [...nextLaunch.getFolders(), ...nextLaunch.getItems()].every((entity) => entity.available),
+    ).toBe(true);
+  });
+
+  test.each([
+    ['relative path', 'Season 1/1.mp4', 101],
+    ['name and size', 'Archive/S01/1.mp4', 100],
+  ])('relinks by %s and keeps sentences and progress', async (_title, path, sizeBytes) => {
+    const app = await createFixture();
+    const { id } = app.getItem('1');
+    await app.openItem(id);
+    await app.stores.library.getState().updateItem(id, { lastPositionMs: 2500 });
+    app.breakLink();
+    await app.rescanFolder();
+
+    await app.relinkFolder({ [path]: { sizeBytes } });
+
+    expect(app.getItem('1')).toMatchObject({
+      id,
+      fileUri: path,
+      available: true,
+      lastPositionMs: 2500,
+      sentenceCount: 3,
+    });
+  });
+
+  test('a relink to renamed directories leaves no old folder and no deleted item', async () => {
+    const app = await createFixture();
+    await app.deleteSelection({ itemIds: [app.getItem('1').id] });
+
+    await app.relinkFolder({ 'S01/1.mp4': { sizeBytes: 100 }, 'S01/2.mp4': { sizeBytes: 200 } });
+
+    expect(app.describeTree()).toEqual(['Films/', '  S01/', '    2']);
+    expect(app.services.directoryAccess.grants.size).toBe(1);
+  });
+
+  test('declining a relink that matches nothing changes nothing', async () => {
+    const app = await createFixture();
+    const previousItems = app.getItems();
+
+    const relink = app.relinkFolder({ 'other.mp3': {} });
+    await flushPromises();
+    app.stores.dialog.getState().closeDialog(false);
+    await relink;
+
+    expect(app.getItems()).toEqual(previousItems);
+    expect([...app.services.directoryAccess.grants.keys()]).toEqual([app.directory.bookmark]);
+  });
+});
+
+describe('importing a copy', () => {
+  test('keeps the id, sentences and progress', async () => {
+    const app = await createFixture();
+    await app.openItem(app.getItem('1').id);
+    await app.stores.library.getState().updateItem(app.getItem('1').id, { lastPositionMs: 2500 });
+    const linkedItem = app.getItem('1');
+
+    await app.stores.linkedCopy.getState().importLinkedCopy(linkedItem.id);
+
+    const [fileUri] = app.services.fileSystem.listStoredPaths();
+    expect(app.getItem('1')).toEqual({ ...linkedItem, linked: false, fileUri });
+  });
+
+  test('does not make a rescan add the original again', async () => {
+    const app = await createFixture();
+    await app.stores.linkedCopy.getState().importLinkedCopy(app.getItem('1').id);
+
+    await app.rescanFolder();
+
+    expect(app.getItems()).toMatchObject([{ linked: false, available: true }, { linked: true }]);
+  });
+});
+
+test('no operation writes to or deletes a linked original', async () => {
+  const app = await createFixture({
+    '1.mp3': {},
+    '1.srt': { text: SUBTITLE_TEXT },
+    'media/2.mp3': {},
+  });
+  const originals = new Map(app.services.fileSystem.files);
+  const deleteFile = jest.spyOn(app.services.fileStorage, 'deleteFile');
+
+  await app.stores.fileImport.getState().attachAllSubtitles();
+  app.stores.fileImport.getState().closeSheet();
+  await app.openItem(app.getItem('1').id);
+  await app.stores.linkedCopy.getState().importLinkedCopy(app.getItem('1').id);
+  const copyPath = app.getItem('1').fileUri;
+  await app.deleteSelection({ itemIds: [app.getItem('2').id] });
+  await app.deleteSelection({ folderIds: [app.rootId] });
+  await createLibraryFixture(app.services);
+
+  expect(app.services.fileSystem.files).toEqual(originals);
+  expect(deleteFile.mock.calls).toEqual([[copyPath]]);
+});
