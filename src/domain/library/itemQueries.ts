@@ -1,3 +1,4 @@
+import { createTextMatcher } from '../../utils/textSearch';
 import { compareSortIndexes } from './ordering';
 import type { Library, MediaItem } from './types';
 
@@ -28,23 +29,12 @@ export function findContinueItem(items: Items): MediaItem | null {
   return latestItem;
 }
 
-/** Ignores letter case, Latin accents and character width. */
-function foldSearchText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 /** The items whose title contains every word of `query`, by folder and then in display order. */
 export function searchItems({ folders, items }: Library, query: string): MediaItem[] {
-  const words = foldSearchText(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return [];
+  if (query.trim() === '') return [];
+  const matchesQuery = createTextMatcher(query);
   return Object.values(items)
-    .filter((item) => {
-      const title = foldSearchText(item.title);
-      return words.every((word) => title.includes(word));
-    })
+    .filter((item) => matchesQuery(item.title))
     .sort(
       (left, right) =>
         compareSortIndexes(folders[left.folderId], folders[right.folderId]) ||
