@@ -49,7 +49,8 @@ function escapeHtml(text: string): string {
 export function createForegroundService(
   onCommand: (command: RemoteCommand) => void,
 ): Omit<RemoteControls, 'addCommandListener'> {
-  /** The serialized notification on screen; null while the service is stopped. */
+  let isServiceRunning = false;
+  /** The serialized notification on screen, or null. */
   let displayedContent: string | null = null;
   let lastOperation = Promise.resolve();
 
@@ -71,6 +72,8 @@ export function createForegroundService(
   return {
     async requestPermission() {
       const { authorizationStatus } = await notifee.requestPermission();
+      // Android hid whatever was posted before the permission was granted.
+      displayedContent = null;
       return authorizationStatus === AuthorizationStatus.AUTHORIZED;
     },
     showNowPlaying(info) {
@@ -86,12 +89,14 @@ export function createForegroundService(
           visibility: AndroidVisibility.PUBLIC,
         });
         await notifee.displayNotification(notification);
+        isServiceRunning = true;
         displayedContent = content;
       });
     },
     clearNowPlaying() {
       enqueueOperation(async () => {
-        if (displayedContent === null) return;
+        if (!isServiceRunning) return;
+        isServiceRunning = false;
         displayedContent = null;
         await notifee.stopForegroundService();
       });

@@ -113,3 +113,18 @@ test('a refused notification permission resolves to false', async () => {
 
   await expect(createForegroundService(jest.fn()).requestPermission()).resolves.toBe(false);
 });
+
+test('an unchanged notification is posted again after the permission is granted', async () => {
+  jest
+    .mocked(notifee.requestPermission)
+    .mockResolvedValue({ authorizationStatus: AuthorizationStatus.AUTHORIZED });
+  const service = createForegroundService(jest.fn());
+  service.showNowPlaying(NOW_PLAYING_INFO);
+  await waitForPendingPromises();
+
+  await service.requestPermission();
+  service.showNowPlaying(NOW_PLAYING_INFO);
+  await waitForPendingPromises();
+
+  expect(notifee.displayNotification).toHaveBeenCalledTimes(2);
+});
