@@ -1,11 +1,19 @@
-import type { BaseDependencies } from '../createBaseStores';
-import type { LibraryStores } from '../library/createLibraryStores';
-import type { PlayerStores } from '../player/createPlayerStores';
+import { createDetectionStore, type DetectionStore } from './detectionStore';
+import type { EditorDependencies } from './editorDependencies';
+import { createEditorStore, type EditorStore } from './editorStore';
+import { createRevisionStore, type RevisionStore } from './revisionStore';
 
-export type EditorStores = object;
+export interface EditorStores {
+  revisions: RevisionStore;
+  editor: EditorStore;
+  detection: DetectionStore;
+}
 
-export function createEditorStores(
-  _dependencies: BaseDependencies & LibraryStores & PlayerStores,
-): EditorStores {
-  return {};
+export function createEditorStores(dependencies: EditorDependencies): EditorStores {
+  const revisions = createRevisionStore(dependencies);
+  return {
+    revisions,
+    editor: createEditorStore({ ...dependencies, revisions }),
+    detection: createDetectionStore({ ...dependencies, revisions }),
+  };
 }

@@ -1,0 +1,118 @@
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
+
+import { shiftSentences } from '../../domain/editor/shiftSentences';
+import type { Sentence } from '../../domain/segmentation/types';
+import { useAppStore, useStores } from '../../hooks/useStores';
+import { SCREEN_PADDING } from '../../theme/metrics';
+import { clamp } from '../../utils/clamp';
+import { BoundaryToolbar } from './BoundaryToolbar';
+import { DetectionCard } from './DetectionCard';
+import { EditHeader } from './EditHeader';
+import { EditMenuSheet } from './EditMenuSheet';
+import { SentenceListCard } from './SentenceListCard';
+import { SentenceTextSheet } from './SentenceTextSheet';
+import { ShiftSheet } from './ShiftSheet';
+import { WaveformCard } from './WaveformCard';
+
+const WAVEFORM_HEIGHT_FRACTION = 0.245;
+const MIN_WAVEFORM_HEIGHT = 160;
+const MAX_WAVEFORM_HEIGHT = 280;
+
+type OpenSheet =
+  | { kind: 'menu' }
+  | { kind: 'shift'; offsetMs: number }
+  | { kind: 'text'; sentence: Sentence; index: number };
+
+/** The content of Edit for one item. It scrolls as a whole only when large text needs the room. */
+export function ItemEditor({ itemId }: { itemId: string }): ReactElement {
+  const { paywall, playback, segmentation } = useStores();
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const sentences = useAppStore('segmentation', (state) => state.sentences);
+  // The periodic save of the position replaces the item, and must not render the screen.
+  const { title, durationMs, segSource, ...savedSettings } = useAppStore(
+    'library',
+    useShallow(({ items }) => ({
+      title: items[itemId]?.title,
+      durationMs: items[itemId]?.durationMs ?? 0,
+      segSource: items[itemId]?.segSource,
+      sensitivity: items[itemId]?.sensitivity,
+      minPauseMs: items[itemId]?.minPauseMs,
+    })),
+  );
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const closeSheet = (): void => setSheet(null);
+
+  const shift = useMemo(
+    () => (sheet?.kind === 'shift' ? shiftSentences(sentences, sheet.offsetMs, durationMs) : null),
+    [sheet, sentences, durationMs],
+  );
+
+  /** Asks for access before the learner has prepared a change that could not be saved. */
+  const openEditingSheet = useCallback(
+    async (editingSheet: OpenSheet) => {
+      if (!(await paywall.getState().requestFullAccess('editing'))) return;
+      playback.getState().pausePlayback();
+      setSheet(editingSheet);
+    },
+    [paywall, playback],
+  );
+  const openTextSheet = useCallback(
+    (index: number) => {
+      const sentence = segmentation.getState().sentences[index];
+      void openEditingSheet({ kind: 'text', sentence, index });
+    },
+    [openEditingSheet, segmentation],
+  );
+
+  return (
+    <>
+      <EditHeader segSource={segSource} onOpenMenu={() => setSheet({ kind: 'menu' })} />
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, 12) }]}
+      >
+        <WaveformCard
+          itemId={itemId}
+          durationMs={durationMs}
+          shiftedSentences={shift?.sentences ?? null}
+          height={Math.round(
+            clamp(
+              windowHeight * WAVEFORM_HEIGHT_FRACTION,
+              MIN_WAVEFORM_HEIGHT,
+              MAX_WAVEFORM_HEIGHT,
+            ),
+          )}
+        />
+        <BoundaryToolbar durationMs={durationMs} />
+        <DetectionCard savedSettings={savedSettings} />
+        <SentenceListCard itemId={itemId} onEditText={openTextSheet} />
+      </ScrollView>
+      {sheet?.kind === 'menu' && (
+        <EditMenuSheet
+          title={title}
+          onOpenShift={() => void openEditingSheet({ kind: 'shift', offsetMs: 0 })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.kind === 'shift' && shift && (
+        <ShiftSheet
+          offsetMs={sheet.offsetMs}
+          shift={shift}
+          onChangeOffset={(offsetMs) => setSheet({ kind: 'shift', offsetMs })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.kind === 'text' && (
+        <SentenceTextSheet sentence={sheet.sentence} index={sheet.index} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: 10, paddingHorizontal: SCREEN_PADDING },
+});
