@@ -72,6 +72,7 @@ export function ItemEditor({ itemId }: { itemId: string }): ReactElement {
     <>
       <EditHeader segSource={segSource} onOpenMenu={() => setSheet({ kind: 'menu' })} />
       <ScrollView
+        testID="edit-content"
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, 12) }]}
       >

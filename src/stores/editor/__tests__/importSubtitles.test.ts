@@ -1,6 +1,7 @@
 import { createEditorFixture, CUES, SENTENCES, VTT_TEXT } from './createEditorFixture';
 
-const BROKEN_SRT = '1\n00:00:01,000 --> 00:00:02,000\nUn\n\n2\n00:00:xx,000 --> 00:00:04,000\nDeux\n';
+const BROKEN_SRT =
+  '1\n00:00:01,000 --> 00:00:02,000\nUn\n\n2\n00:00:xx,000 --> 00:00:04,000\nDeux\n';
 
 test('a confirmed import replaces the sentences with the cues', async () => {
   const { editor, pickFile, answerDialog, getItem, readStoredSentences } =
