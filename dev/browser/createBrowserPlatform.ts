@@ -39,7 +39,15 @@ function readLaunchOptions(): LaunchOptions {
   };
 }
 
+/** A phone app neither zooms as a whole nor navigates or reloads on an overscroll. */
+function disablePageGestures(): void {
+  document.body.style.touchAction = 'pan-x pan-y';
+  document.documentElement.style.touchAction = 'pan-x pan-y';
+  document.documentElement.style.overscrollBehavior = 'none';
+}
+
 export function createBrowserPlatform(): DevPlatform {
+  disablePageGestures();
   return {
     launchOptions: readLaunchOptions(),
     externalDrive,
