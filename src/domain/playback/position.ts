@@ -15,10 +15,9 @@ export function completeSeek(state: PlaybackState, seekId: number): PlaybackStat
 }
 
 function isNearTarget(seek: Seek, reportedMs: number, expectedMs: number): boolean {
-  // The origin of a short backward seek is near the target too.
-  const isOrigin = reportedMs === seek.originMs && reportedMs !== seek.targetMs;
   return (
-    !isOrigin &&
+    // The origin of a short seek is near the target too.
+    reportedMs !== seek.originMs &&
     reportedMs >= seek.targetMs - SETTLE_TOLERANCE_MS &&
     reportedMs <= expectedMs + SETTLE_TOLERANCE_MS
   );

@@ -51,7 +51,9 @@ describe('opening', () => {
     void fixture.actions.openItem(second.id, { shouldPlay: true });
     await fixture.clock.advanceTime(1000);
 
-    expect(listLivePlayers(fixture)).toMatchObject([{ uri: expect.stringContaining(second.fileUri), isPlaying: true }]);
+    expect(listLivePlayers(fixture)).toMatchObject([
+      { uri: expect.stringContaining(second.fileUri), isPlaying: true },
+    ]);
   });
 
   test('a pause during the load cancels the start', async () => {
@@ -119,7 +121,11 @@ describe('deleting the open item', () => {
     await deleteItem(fixture, fixture.itemId);
     await fixture.clock.advanceTime(10_000);
 
-    expect(fixture.getState()).toMatchObject({ itemId: null, loadStatus: 'closed', isRunning: false });
+    expect(fixture.getState()).toMatchObject({
+      itemId: null,
+      loadStatus: 'closed',
+      isRunning: false,
+    });
     expect(listLivePlayers(fixture)).toEqual([]);
   });
 
@@ -172,10 +178,16 @@ describe('the end of an item', () => {
   });
 
   test.each([
-    ['in pause-at-end mode', ({ actions }) => actions.updatePracticeSettings({ mode: 'pauseAtEnd' })],
+    [
+      'in pause-at-end mode',
+      ({ actions }) => actions.updatePracticeSettings({ mode: 'pauseAtEnd' }),
+    ],
     ['in loop mode', ({ actions }) => actions.updatePracticeSettings({ mode: 'loop' })],
     ['in Edit', ({ actions }) => actions.setFreePlayback(true)],
-    ['with "Play next lesson" off', ({ stores }) => stores.settings.getState().updateSettings({ playNextLesson: false })],
+    [
+      'with "Play next lesson" off',
+      ({ stores }) => stores.settings.getState().updateSettings({ playNextLesson: false }),
+    ],
   ])('no item follows %s', async (_name, arrange) => {
     const fixture = await createPlaybackFixture({ mode: 'continuous' });
     await addNextItem(fixture);
@@ -184,20 +196,29 @@ describe('the end of an item', () => {
     fixture.actions.playSentence(2);
     await fixture.clock.advanceTime(10_000);
 
-    expect(fixture.getState()).toMatchObject({ itemId: fixture.itemId, phase: { kind: 'finished' } });
+    expect(fixture.getState()).toMatchObject({
+      itemId: fixture.itemId,
+      phase: { kind: 'finished' },
+    });
   });
 });
 
 describe('edits to the playing item', () => {
   function replaceSentences({ stores, itemId }, rangesMs) {
-    return stores.segmentation.getState().replaceSentences(itemId, createSentences(rangesMs), { segSource: 'manual' });
+    return stores.segmentation
+      .getState()
+      .replaceSentences(itemId, createSentences(rangesMs), { segSource: 'manual' });
   }
 
   test('a new boundary ahead becomes the stop', async () => {
     const fixture = await createPlayingFixture({ mode: 'pauseAtEnd' });
     await fixture.clock.advanceTime(500);
 
-    await replaceSentences(fixture, [[0, 1200], [1200, 2000], [2000, 6000]]);
+    await replaceSentences(fixture, [
+      [0, 1200],
+      [1200, 2000],
+      [2000, 6000],
+    ]);
     await fixture.clock.advanceTime(5000);
 
     expect(fixture.getPlayer().positionMs).toBe(1200);
@@ -206,7 +227,10 @@ describe('edits to the playing item', () => {
   test('a deleted boundary no longer stops playback', async () => {
     const fixture = await createPlayingFixture({ mode: 'pauseAtEnd' });
 
-    await replaceSentences(fixture, [[0, 4000], [4000, 6000]]);
+    await replaceSentences(fixture, [
+      [0, 4000],
+      [4000, 6000],
+    ]);
     await fixture.clock.advanceTime(5000);
 
     expect(fixture.getPlayer().positionMs).toBe(4000);
@@ -216,7 +240,10 @@ describe('edits to the playing item', () => {
     const fixture = await createPlayingFixture();
     await fixture.clock.advanceTime(2500);
 
-    await replaceSentences(fixture, [[0, 2000], [2000, 6000]]);
+    await replaceSentences(fixture, [
+      [0, 2000],
+      [2000, 6000],
+    ]);
 
     expect(fixture.getState()).toMatchObject({ phase: { kind: 'countdown' }, sentenceIndex: 0 });
   });
@@ -225,7 +252,10 @@ describe('edits to the playing item', () => {
     const fixture = await createPlayingFixture({ mode: 'pauseAtEnd' });
     await fixture.clock.advanceTime(2500);
 
-    await replaceSentences(fixture, [[0, 4000], [4000, 6000]]);
+    await replaceSentences(fixture, [
+      [0, 4000],
+      [4000, 6000],
+    ]);
     fixture.actions.startPlayback();
     await fixture.clock.advanceTime(5000);
 

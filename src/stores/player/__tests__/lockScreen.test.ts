@@ -20,7 +20,10 @@ describe('the controls', () => {
 
     await clock.advanceTime(5500);
 
-    expect(services.remoteControls.nowPlaying).toMatchObject({ title: 'Lesson 1', subtitle: 'Sentence 2 of 3' });
+    expect(services.remoteControls.nowPlaying).toMatchObject({
+      title: 'Lesson 1',
+      subtitle: 'Sentence 2 of 3',
+    });
   });
 
   test('offer Pause during a countdown, with a resting position', async () => {
@@ -47,7 +50,10 @@ describe('the controls', () => {
 
     await fixture.clock.advanceTime(6500);
 
-    expect(fixture.services.remoteControls.nowPlaying).toMatchObject({ title: 'Lesson 2', isPlaying: true });
+    expect(fixture.services.remoteControls.nowPlaying).toMatchObject({
+      title: 'Lesson 2',
+      isPlaying: true,
+    });
     expect(fixture.clock.isKeepingProcessAwake).toBe(true);
   });
 });

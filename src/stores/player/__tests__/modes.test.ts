@@ -14,7 +14,14 @@ const CUES = createSentences([
   [8000, 9000],
 ]);
 
-const THREE_SENTENCE_WAVEFORM = createTestWaveform(6000, createSentences([[0, 1600], [2400, 3600], [4400, 6000]]));
+const THREE_SENTENCE_WAVEFORM = createTestWaveform(
+  6000,
+  createSentences([
+    [0, 1600],
+    [2400, 3600],
+    [4400, 6000],
+  ]),
+);
 
 describe('continuous mode', () => {
   test('plays across sentence ends and follows the sentence', async () => {
@@ -44,7 +51,12 @@ describe('pause-at-end mode', () => {
     const { clock, getPlayer } = await createPlayingFixture({
       mode: 'pauseAtEnd',
       speed,
-      item: { sentences: createSentences([[0, 1937], [1937, 4000]]) },
+      item: {
+        sentences: createSentences([
+          [0, 1937],
+          [1937, 4000],
+        ]),
+      },
     });
 
     await clock.advanceTime(10_000);
@@ -65,7 +77,9 @@ describe('pause-at-end mode', () => {
   });
 
   test('Play continues with the next sentence, without a seek', async () => {
-    const { actions, clock, getPlayer, getState } = await createPlayingFixture({ mode: 'pauseAtEnd' });
+    const { actions, clock, getPlayer, getState } = await createPlayingFixture({
+      mode: 'pauseAtEnd',
+    });
     await clock.advanceTime(3000);
 
     actions.startPlayback();
@@ -218,24 +232,30 @@ describe('loop mode', () => {
   });
 
   test('repeats a cue from its startMs', async () => {
-    const { clock, getPlayer } = await createPlayingFixture({ mode: 'loop', item: { sentences: CUES } });
+    const { clock, getPlayer } = await createPlayingFixture({
+      mode: 'loop',
+      item: { sentences: CUES },
+    });
 
     await clock.advanceTime(10_000);
 
     expect(getPlayer().heardSpans.map((span) => span.startMs)).toEqual([0, 1000, 1000]);
   });
 
-  test.each([0, 30])('repeats the last sentence when events are %s ms late', async (eventDelayMs) => {
-    const { actions, clock, getPlayer } = await createPlayingFixture({
-      mode: 'loop',
-      faults: { eventDelayMs },
-    });
+  test.each([0, 30])(
+    'repeats the last sentence when events are %s ms late',
+    async (eventDelayMs) => {
+      const { actions, clock, getPlayer } = await createPlayingFixture({
+        mode: 'loop',
+        faults: { eventDelayMs },
+      });
 
-    actions.playSentence(2);
-    await clock.advanceTime(10_000);
+      actions.playSentence(2);
+      await clock.advanceTime(10_000);
 
-    expect(getPlayer().heardSpans.map((span) => span.endMs)).toEqual([6000, 6000, 6000]);
-  });
+      expect(getPlayer().heardSpans.map((span) => span.endMs)).toEqual([6000, 6000, 6000]);
+    },
+  );
 });
 
 describe('an unsegmented item', () => {

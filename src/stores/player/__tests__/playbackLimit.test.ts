@@ -12,13 +12,20 @@ freezeJavaScriptTimers();
 const sentences = createEvenSentences(20, 10_000);
 
 async function createExpiredFixture(options?) {
-  const fixture = await createPlayingFixture({ mode: 'continuous', item: { sentences }, ...options });
+  const fixture = await createPlayingFixture({
+    mode: 'continuous',
+    item: { sentences },
+    ...options,
+  });
   fixture.clock.shiftWallTime(TRIAL_DURATION_MS);
   return fixture;
 }
 
 test('playback is unlimited during the trial', async () => {
-  const { clock, getPlayer } = await createPlayingFixture({ mode: 'continuous', item: { sentences } });
+  const { clock, getPlayer } = await createPlayingFixture({
+    mode: 'continuous',
+    item: { sentences },
+  });
 
   await clock.advanceTime(70_000);
 
@@ -36,7 +43,10 @@ test('after the trial, playback pauses at 60 s and the Paywall appears', async (
 });
 
 test('a trial that expires during playback leaves the 60 s', async () => {
-  const { clock, getPlayer } = await createPlayingFixture({ mode: 'continuous', item: { sentences } });
+  const { clock, getPlayer } = await createPlayingFixture({
+    mode: 'continuous',
+    item: { sentences },
+  });
   await clock.advanceTime(70_000);
 
   clock.shiftWallTime(TRIAL_DURATION_MS);
@@ -57,7 +67,9 @@ test('the time adds up across items', async () => {
   const fixture = await createExpiredFixture();
   await fixture.clock.advanceTime(45_000);
 
-  await fixture.actions.openItem((await addTestItem(fixture, { sentences })).id, { shouldPlay: true });
+  await fixture.actions.openItem((await addTestItem(fixture, { sentences })).id, {
+    shouldPlay: true,
+  });
   await fixture.clock.advanceTime(45_000);
 
   expect(fixture.getPlayer().positionMs).toBe(15_000);

@@ -9,7 +9,13 @@ import {
 
 freezeJavaScriptTimers();
 
-const SENTENCES = createSentences([[0, 430], [430, 1317], [1900, 2600], [2600, 2750], [3400, 4000]]);
+const SENTENCES = createSentences([
+  [0, 430],
+  [430, 1317],
+  [1900, 2600],
+  [2600, 2750],
+  [3400, 4000],
+]);
 const SENTENCE_MODES = PLAYBACK_MODES.filter((mode) => mode !== 'continuous');
 const STOP_TOLERANCE_MS = 3;
 const RUN_COUNT = 150;
@@ -42,7 +48,15 @@ function createSettingsAction(modes) {
 
 const seekAction = fc.tuple(fc.constant('seekToPosition'), fc.nat(4000));
 const transportAction = fc.oneof(
-  fc.tuple(fc.constantFrom('togglePlayback', 'startPlayback', 'skipToNext', 'skipToPrevious', 'replaySentence')),
+  fc.tuple(
+    fc.constantFrom(
+      'togglePlayback',
+      'startPlayback',
+      'skipToNext',
+      'skipToPrevious',
+      'replaySentence',
+    ),
+  ),
   fc.tuple(fc.constant('playSentence'), fc.nat(4)),
   fc.tuple(fc.constant('startPassagePractice'), fc.nat(4), fc.nat(4)),
 );
@@ -56,7 +70,11 @@ async function runSteps({ actions, clock }, steps) {
 }
 
 test('in a sentence mode, playback never passes an armed stop', async () => {
-  const stepsArbitrary = createStepsArbitrary(transportAction, seekAction, createSettingsAction(SENTENCE_MODES));
+  const stepsArbitrary = createStepsArbitrary(
+    transportAction,
+    seekAction,
+    createSettingsAction(SENTENCE_MODES),
+  );
 
   await fc.assert(
     fc.asyncProperty(faultsArbitrary, stepsArbitrary, async (faults, steps) => {
@@ -64,11 +82,14 @@ test('in a sentence mode, playback never passes an armed stop', async () => {
 
       await runSteps(fixture, steps);
 
-      const passedStops = fixture.getPlayer().heardSpans.filter((span) =>
-        SENTENCES.some(
-          ({ endMs }) => span.startMs < endMs - STOP_TOLERANCE_MS && span.endMs > endMs + STOP_TOLERANCE_MS,
-        ),
-      );
+      const passedStops = fixture
+        .getPlayer()
+        .heardSpans.filter((span) =>
+          SENTENCES.some(
+            ({ endMs }) =>
+              span.startMs < endMs - STOP_TOLERANCE_MS && span.endMs > endMs + STOP_TOLERANCE_MS,
+          ),
+        );
       expect(passedStops).toEqual([]);
     }),
     { numRuns: RUN_COUNT },
@@ -78,7 +99,12 @@ test('in a sentence mode, playback never passes an armed stop', async () => {
 test('playback never starts by itself after the learner paused it', async () => {
   const settingsAction = createSettingsAction(PLAYBACK_MODES);
   const holdAction = fc.tuple(fc.constantFrom('startFastForward', 'stopFastForward'));
-  const stepsBeforePause = createStepsArbitrary(transportAction, seekAction, settingsAction, holdAction);
+  const stepsBeforePause = createStepsArbitrary(
+    transportAction,
+    seekAction,
+    settingsAction,
+    holdAction,
+  );
   const stepsAfterPause = createStepsArbitrary(
     seekAction,
     settingsAction,
@@ -86,17 +112,22 @@ test('playback never starts by itself after the learner paused it', async () => 
   );
 
   await fc.assert(
-    fc.asyncProperty(faultsArbitrary, stepsBeforePause, stepsAfterPause, async (faults, earlierSteps, laterSteps) => {
-      const fixture = await createPlaybackFixture({ faults, item: { sentences: SENTENCES } });
-      await runSteps(fixture, earlierSteps);
-      fixture.actions.pausePlayback();
-      const spansAtPause = fixture.getPlayer().heardSpans;
+    fc.asyncProperty(
+      faultsArbitrary,
+      stepsBeforePause,
+      stepsAfterPause,
+      async (faults, earlierSteps, laterSteps) => {
+        const fixture = await createPlaybackFixture({ faults, item: { sentences: SENTENCES } });
+        await runSteps(fixture, earlierSteps);
+        fixture.actions.pausePlayback();
+        const spansAtPause = fixture.getPlayer().heardSpans;
 
-      await runSteps(fixture, laterSteps);
-      await fixture.clock.advanceTime(30_000);
+        await runSteps(fixture, laterSteps);
+        await fixture.clock.advanceTime(30_000);
 
-      expect(fixture.getPlayer().heardSpans).toEqual(spansAtPause);
-    }),
+        expect(fixture.getPlayer().heardSpans).toEqual(spansAtPause);
+      },
+    ),
     { numRuns: RUN_COUNT },
   );
 });

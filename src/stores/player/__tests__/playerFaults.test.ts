@@ -24,7 +24,10 @@ describe('near a sentence end', () => {
   });
 
   test('Play does not pause again at once when the pause came to rest past the end', async () => {
-    const { actions, clock, getState } = await createPlayingFixture({ mode, faults: { pauseOvershootMs: 30 } });
+    const { actions, clock, getState } = await createPlayingFixture({
+      mode,
+      faults: { pauseOvershootMs: 30 },
+    });
     await clock.advanceTime(1990);
     actions.pausePlayback();
 
@@ -37,36 +40,53 @@ describe('near a sentence end', () => {
   test.each([
     [50, []],
     [51, [2000]],
-  ])('resuming after an overshoot of %s ms seeks to %j', async (pauseOvershootMs, expectedTargetsMs) => {
-    const { actions, clock, getPlayer } = await createPlayingFixture({ mode, faults: { pauseOvershootMs } });
-    await clock.advanceTime(3000);
+  ])(
+    'resuming after an overshoot of %s ms seeks to %j',
+    async (pauseOvershootMs, expectedTargetsMs) => {
+      const { actions, clock, getPlayer } = await createPlayingFixture({
+        mode,
+        faults: { pauseOvershootMs },
+      });
+      await clock.advanceTime(3000);
 
-    actions.startPlayback();
+      actions.startPlayback();
 
-    expect(getPlayer().seekTargetsMs).toEqual(expectedTargetsMs);
-  });
+      expect(getPlayer().seekTargetsMs).toEqual(expectedTargetsMs);
+    },
+  );
 });
 
 describe('late and stale seeks', () => {
-  test.each([200, 2000])('a repeat leaks nothing of the next sentence when a seek takes %s ms', async (seekDelayMs) => {
-    const { clock, getPlayer } = await createPlayingFixture({ mode: 'loop', faults: { seekDelayMs } });
+  test.each([200, 2000])(
+    'a repeat leaks nothing of the next sentence when a seek takes %s ms',
+    async (seekDelayMs) => {
+      const { clock, getPlayer } = await createPlayingFixture({
+        mode: 'loop',
+        faults: { seekDelayMs },
+      });
 
-    await clock.advanceTime(20_000);
+      await clock.advanceTime(20_000);
 
-    expect(getPlayer().heardSpans).toEqual(Array(3).fill({ startMs: 0, endMs: 2000, rate: 1 }));
-  });
+      expect(getPlayer().heardSpans).toEqual(Array(3).fill({ startMs: 0, endMs: 2000, rate: 1 }));
+    },
+  );
 
-  test.each([400, 2000])('a stale position does not cut short a pass of %s ms', async (durationMs) => {
-    const { clock, getPlayer } = await createPlayingFixture({
-      mode: 'loop',
-      faults: { stalePositionMs: 800 },
-      item: { sentences: createEvenSentences(3, durationMs) },
-    });
+  test.each([400, 2000])(
+    'a stale position does not cut short a pass of %s ms',
+    async (durationMs) => {
+      const { clock, getPlayer } = await createPlayingFixture({
+        mode: 'loop',
+        faults: { stalePositionMs: 800 },
+        item: { sentences: createEvenSentences(3, durationMs) },
+      });
 
-    await clock.advanceTime(20_000);
+      await clock.advanceTime(20_000);
 
-    expect(getPlayer().heardSpans).toEqual(Array(3).fill({ startMs: 0, endMs: durationMs, rate: 1 }));
-  });
+      expect(getPlayer().heardSpans).toEqual(
+        Array(3).fill({ startMs: 0, endMs: durationMs, rate: 1 }),
+      );
+    },
+  );
 
   test('a position that stays away from the target for 1 s is accepted', async () => {
     const { actions, clock, getPlayer, getState } = await createPlayingFixture({
@@ -90,39 +110,50 @@ describe('late and stale seeks', () => {
     expect(getPlayer().isPlaying).toBe(true);
   });
 
-  test.each(['continuous', 'pauseAtEnd'])('twenty quick swipes land on sentence 21 in %s mode', async (swipeMode) => {
-    const { actions, clock, getPlayer, getState } = await createPlayingFixture({
-      mode: swipeMode,
-      faults: { seekDelayMs: 60, stalePositionMs: 300, eventDelayMs: 100 },
-      item: { sentences: createEvenSentences(30) },
-    });
+  test.each(['continuous', 'pauseAtEnd'])(
+    'twenty quick swipes land on sentence 21 in %s mode',
+    async (swipeMode) => {
+      const { actions, clock, getPlayer, getState } = await createPlayingFixture({
+        mode: swipeMode,
+        faults: { seekDelayMs: 60, stalePositionMs: 300, eventDelayMs: 100 },
+        item: { sentences: createEvenSentences(30) },
+      });
 
-    for (let swipeIndex = 0; swipeIndex < 20; swipeIndex++) {
-      actions.skipToNext();
-      await clock.advanceTime(swipeIndex % 2 === 0 ? 20 : 90);
-    }
-    await clock.advanceTime(1000);
+      for (let swipeIndex = 0; swipeIndex < 20; swipeIndex++) {
+        actions.skipToNext();
+        await clock.advanceTime(swipeIndex % 2 === 0 ? 20 : 90);
+      }
+      await clock.advanceTime(1000);
 
-    expect(getState()).toMatchObject({ sentenceIndex: 20, phase: { kind: 'playing' } });
-    expect(getPlayer().heardSpans.at(-1).startMs).toBe(40_000);
-  });
+      expect(getState()).toMatchObject({ sentenceIndex: 20, phase: { kind: 'playing' } });
+      expect(getPlayer().heardSpans.at(-1).startMs).toBe(40_000);
+    },
+  );
 });
 
 describe('late reports of requested changes', () => {
-  test.each([100, 600])('a double tap keeps playing when events are %s ms late', async (eventDelayMs) => {
-    const { actions, clock, getPlayer } = await createPlayingFixture({ mode: 'continuous', faults: { eventDelayMs } });
-    await clock.advanceTime(1500);
+  test.each([100, 600])(
+    'a double tap keeps playing when events are %s ms late',
+    async (eventDelayMs) => {
+      const { actions, clock, getPlayer } = await createPlayingFixture({
+        mode: 'continuous',
+        faults: { eventDelayMs },
+      });
+      await clock.advanceTime(1500);
 
-    actions.togglePlayback();
-    await clock.advanceTime(300);
-    actions.togglePlayback();
-    await clock.advanceTime(2000);
+      actions.togglePlayback();
+      await clock.advanceTime(300);
+      actions.togglePlayback();
+      await clock.advanceTime(2000);
 
-    expect(getPlayer().isPlaying).toBe(true);
-  });
+      expect(getPlayer().isPlaying).toBe(true);
+    },
+  );
 
   test('the report of a start does not undo the pause that followed it', async () => {
-    const { actions, clock, getPlayer } = await createPlayingFixture({ faults: { eventDelayMs: 600 } });
+    const { actions, clock, getPlayer } = await createPlayingFixture({
+      faults: { eventDelayMs: 600 },
+    });
 
     actions.pausePlayback();
     await clock.advanceTime(3000);
@@ -164,7 +195,9 @@ describe('changes that the controller did not request', () => {
   });
 
   test('a player that starts by itself after a seek is paused', async () => {
-    const { actions, clock, getPlayer } = await createPlayingFixture({ faults: { startsAfterSeek: true } });
+    const { actions, clock, getPlayer } = await createPlayingFixture({
+      faults: { startsAfterSeek: true },
+    });
     actions.pausePlayback();
 
     actions.seekToPosition(3000);
@@ -185,7 +218,10 @@ describe('changes that the controller did not request', () => {
   });
 
   test('a seek arms the stop of the sentence reached', async () => {
-    const { clock, getPlayer } = await createPlayingFixture({ mode, item: { sentences: createEvenSentences(6) } });
+    const { clock, getPlayer } = await createPlayingFixture({
+      mode,
+      item: { sentences: createEvenSentences(6) },
+    });
 
     getPlayer().jumpToPosition(7000);
     await clock.advanceTime(5000);
@@ -219,7 +255,12 @@ describe('media that ends before the last endMs', () => {
     const { clock, getState } = await createPlayingFixture({
       mode,
       faults: { earlyEndMs: 2500 },
-      item: { sentences: createSentences([[0, 2000], [2000, 4000]]) },
+      item: {
+        sentences: createSentences([
+          [0, 2000],
+          [2000, 4000],
+        ]),
+      },
     });
 
     await clock.advanceTime(2000);

@@ -12,7 +12,10 @@ freezeJavaScriptTimers();
 const sentences = createEvenSentences(10);
 
 test('the position is saved every 5 s', async () => {
-  const { clock, getItem } = await createPlayingFixture({ mode: 'continuous', item: { sentences } });
+  const { clock, getItem } = await createPlayingFixture({
+    mode: 'continuous',
+    item: { sentences },
+  });
 
   await clock.advanceTime(11_000);
 
@@ -57,7 +60,10 @@ test.each([
   ['continuous', 9000],
   ['interval', 8000],
 ])('in %s mode an item saved at 9000 ms resumes at %s ms', async (mode, expectedMs) => {
-  const { getPlayer } = await createPlaybackFixture({ mode, item: { sentences, lastPositionMs: 9000 } });
+  const { getPlayer } = await createPlaybackFixture({
+    mode,
+    item: { sentences, lastPositionMs: 9000 },
+  });
 
   expect(getPlayer().positionMs).toBe(expectedMs);
 });

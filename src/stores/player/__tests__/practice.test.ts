@@ -16,19 +16,28 @@ function listHeardRanges(player) {
 
 describe('starred practice', () => {
   async function createStarredFixture(settings?) {
-    const fixture = await createPlaybackFixture({ item: { sentences: createEvenSentences(5) }, ...settings });
+    const fixture = await createPlaybackFixture({
+      item: { sentences: createEvenSentences(5) },
+      ...settings,
+    });
     [1, 3].forEach(fixture.stores.stars.getState().toggleStar);
     fixture.actions.startStarredPractice();
     return fixture;
   }
 
-  test.each(['interval', 'continuous'])('plays only the starred sentences in %s mode', async (mode) => {
-    const { clock, getPlayer } = await createStarredFixture({ mode });
+  test.each(['interval', 'continuous'])(
+    'plays only the starred sentences in %s mode',
+    async (mode) => {
+      const { clock, getPlayer } = await createStarredFixture({ mode });
 
-    await clock.advanceTime(30_000);
+      await clock.advanceTime(30_000);
 
-    expect(listHeardRanges(getPlayer())).toEqual([[2000, 4000], [6000, 8000]]);
-  });
+      expect(listHeardRanges(getPlayer())).toEqual([
+        [2000, 4000],
+        [6000, 8000],
+      ]);
+    },
+  );
 
   test('next moves to the next starred sentence', async () => {
     const { actions, getState } = await createStarredFixture();
@@ -84,7 +93,11 @@ describe('passage practice', () => {
     actions.startPassagePractice(2, 1);
     await clock.advanceTime(14_000);
 
-    expect(listHeardRanges(getPlayer())).toEqual([[2000, 4000], [4000, 6000], [2000, 4000]]);
+    expect(listHeardRanges(getPlayer())).toEqual([
+      [2000, 4000],
+      [4000, 6000],
+      [2000, 4000],
+    ]);
   });
 
   test('repeats without inner stops in continuous mode', async () => {
@@ -93,7 +106,10 @@ describe('passage practice', () => {
     actions.startPassagePractice(3, 4);
     await clock.advanceTime(8000);
 
-    expect(listHeardRanges(getPlayer())).toEqual([[6000, 10_000], [6000, 10_000]]);
+    expect(listHeardRanges(getPlayer())).toEqual([
+      [6000, 10_000],
+      [6000, 10_000],
+    ]);
   });
 
   test('ends with an item change', async () => {
@@ -108,15 +124,28 @@ describe('passage practice', () => {
 
 describe('hands-free options', () => {
   const textbookItem = {
-    sentences: createSentences([[0, 8000], [8000, 16_000]]),
-    waveform: createTestWaveform(16_000, createSentences([[1000, 5000], [11_000, 15_000]])),
+    sentences: createSentences([
+      [0, 8000],
+      [8000, 16_000],
+    ]),
+    waveform: createTestWaveform(
+      16_000,
+      createSentences([
+        [1000, 5000],
+        [11_000, 15_000],
+      ]),
+    ),
   };
 
   test.each([
     [1, 5000],
     [0.5, 9000],
   ])('at %sx, 4 s of speech get a matched countdown of %s ms', async (speed, durationMs) => {
-    const { clock, getState } = await createPlayingFixture({ item: textbookItem, matchSentenceLength: true, speed });
+    const { clock, getState } = await createPlayingFixture({
+      item: textbookItem,
+      matchSentenceLength: true,
+      speed,
+    });
 
     await clock.advanceTime(8000 / speed + 100);
 
@@ -135,35 +164,71 @@ describe('hands-free options', () => {
   });
 
   test('the hands-free loop counts down after each pass and then plays the next sentence', async () => {
-    const { clock, getPlayer } = await createPlayingFixture({ mode: 'loop', loopCount: 2, handsFreeLoop: true });
+    const { clock, getPlayer } = await createPlayingFixture({
+      mode: 'loop',
+      loopCount: 2,
+      handsFreeLoop: true,
+    });
 
     await clock.advanceTime(10_500);
 
-    expect(listHeardRanges(getPlayer())).toEqual([[0, 2000], [0, 2000], [2000, 2500]]);
+    expect(listHeardRanges(getPlayer())).toEqual([
+      [0, 2000],
+      [0, 2000],
+      [2000, 2500],
+    ]);
   });
 
-  test.each(['interval', 'continuous'])('skip silence plays only the padded speech in %s mode', async (mode) => {
-    const { clock, getPlayer } = await createPlayingFixture({ item: textbookItem, skipSilence: true, mode });
+  test.each(['interval', 'continuous'])(
+    'skip silence plays only the padded speech in %s mode',
+    async (mode) => {
+      const { clock, getPlayer } = await createPlayingFixture({
+        item: textbookItem,
+        skipSilence: true,
+        mode,
+      });
 
-    await clock.advanceTime(20_000);
+      await clock.advanceTime(20_000);
 
-    expect(listHeardRanges(getPlayer())).toEqual([[850, 5250], [10_850, 15_250]]);
-  });
+      expect(listHeardRanges(getPlayer())).toEqual([
+        [850, 5250],
+        [10_850, 15_250],
+      ]);
+    },
+  );
 
   test('skip silence jumps over the gap between cues', async () => {
     const { clock, getPlayer } = await createPlayingFixture({
-      item: { sentences: createSentences([[1000, 2000], [9000, 10_000]]), waveform: null },
+      item: {
+        sentences: createSentences([
+          [1000, 2000],
+          [9000, 10_000],
+        ]),
+        waveform: null,
+      },
       skipSilence: true,
     });
 
     await clock.advanceTime(10_000);
 
-    expect(listHeardRanges(getPlayer())).toEqual([[1000, 2000], [9000, 10_000]]);
+    expect(listHeardRanges(getPlayer())).toEqual([
+      [1000, 2000],
+      [9000, 10_000],
+    ]);
   });
 
   test("the padding never reaches a neighbor's speech", async () => {
     const { actions, clock, getPlayer } = await createPlaybackFixture({
-      item: { waveform: createTestWaveform(6000, createSentences([[1000, 1980], [2020, 3980], [4020, 5000]])) },
+      item: {
+        waveform: createTestWaveform(
+          6000,
+          createSentences([
+            [1000, 1980],
+            [2020, 3980],
+            [4020, 5000],
+          ]),
+        ),
+      },
       mode: 'pauseAtEnd',
       skipSilence: true,
     });

@@ -58,7 +58,8 @@ describe('recording', () => {
   });
 
   test('replaces the previous recording and its file', async () => {
-    const { getRecordingState, listRecordingFiles, recordSentence } = await createRecordingFixture();
+    const { getRecordingState, listRecordingFiles, recordSentence } =
+      await createRecordingFixture();
     await recordSentence(1000);
 
     await recordSentence(2000);
@@ -77,9 +78,12 @@ describe('recording', () => {
   });
 
   test('keeps the previous recording and no other file when saving fails', async () => {
-    const { getRecordingState, listRecordingFiles, recordSentence, services, stores } = await createRecordingFixture();
+    const { getRecordingState, listRecordingFiles, recordSentence, services, stores } =
+      await createRecordingFixture();
     await recordSentence(1000);
-    jest.spyOn(services.audioAnalyzer, 'computeWaveform').mockRejectedValue(new Error('Decode failed'));
+    jest
+      .spyOn(services.audioAnalyzer, 'computeWaveform')
+      .mockRejectedValue(new Error('Decode failed'));
 
     await recordSentence(2000);
 
@@ -133,14 +137,20 @@ describe('recording', () => {
 
     await recorder.startRecording();
 
-    expect(getRecordingState()).toMatchObject({ isMicrophoneRefused: true, activity: { kind: 'idle' } });
+    expect(getRecordingState()).toMatchObject({
+      isMicrophoneRefused: true,
+      activity: { kind: 'idle' },
+    });
   });
 
   test('survives subtitles that leave its time in a gap', async () => {
     const { getRecordingState, itemId, recordSentence, stores } = await createRecordingFixture();
     await recordSentence();
 
-    const cues = createSentences([[0, 200], [1200, 3000]]);
+    const cues = createSentences([
+      [0, 200],
+      [1200, 3000],
+    ]);
     await stores.segmentation.getState().replaceSentences(itemId, cues, { segSource: 'subtitle' });
 
     expect(getRecordingState().recordedIndices).toEqual([1]);
@@ -149,7 +159,8 @@ describe('recording', () => {
 
 describe('comparing', () => {
   test('"Play both" plays the original and then the recording', async () => {
-    const { clock, getPlayer, getRecordingState, lessonPlayer, recorder, recordSentence } = await createRecordingFixture();
+    const { clock, getPlayer, getRecordingState, lessonPlayer, recorder, recordSentence } =
+      await createRecordingFixture();
     await recordSentence(1000);
 
     recorder.playBoth();
@@ -161,7 +172,8 @@ describe('comparing', () => {
   });
 
   test('the player of a recording is released at its end', async () => {
-    const { clock, getPlayer, getRecordingState, recorder, recordSentence } = await createRecordingFixture();
+    const { clock, getPlayer, getRecordingState, recorder, recordSentence } =
+      await createRecordingFixture();
     await recordSentence(1000);
 
     recorder.playRecording();
@@ -172,7 +184,8 @@ describe('comparing', () => {
   });
 
   test('a pause during the original cancels the recording that would follow', async () => {
-    const { actions, clock, getPlayer, lessonPlayer, recorder, recordSentence } = await createRecordingFixture();
+    const { actions, clock, getPlayer, lessonPlayer, recorder, recordSentence } =
+      await createRecordingFixture();
     await recordSentence();
     recorder.playBoth();
     await clock.advanceTime(500);
@@ -197,7 +210,8 @@ describe('comparing', () => {
 
 describe('files', () => {
   test('deleting a recording deletes its file', async () => {
-    const { getRecordingState, listRecordingFiles, recorder, recordSentence } = await createRecordingFixture();
+    const { getRecordingState, listRecordingFiles, recorder, recordSentence } =
+      await createRecordingFixture();
     await recordSentence();
 
     await recorder.deleteRecording();
@@ -217,12 +231,15 @@ describe('files', () => {
   });
 
   test('a launch deletes only the files without a row', async () => {
-    const { getRecordingState, listRecordingFiles, recordSentence, relaunchApp, services } = await createRecordingFixture();
+    const { getRecordingState, listRecordingFiles, recordSentence, relaunchApp, services } =
+      await createRecordingFixture();
     await recordSentence();
     services.fileSystem.addStoredFile('recordings/orphan.m4a');
 
     await relaunchApp();
 
-    expect(await listRecordingFiles()).toMatchObject([{ relativePath: getRecordingState().currentRecording.fileUri }]);
+    expect(await listRecordingFiles()).toMatchObject([
+      { relativePath: getRecordingState().currentRecording.fileUri },
+    ]);
   });
 });

@@ -16,7 +16,9 @@ async function createStarFixture() {
     ...fixture,
     getStars: stars.getState,
     replaceSentences: (rangesMs) =>
-      segmentation.getState().replaceSentences(fixture.itemId, createSentences(rangesMs), { segSource: 'manual' }),
+      segmentation
+        .getState()
+        .replaceSentences(fixture.itemId, createSentences(rangesMs), { segSource: 'manual' }),
   };
 }
 
@@ -41,16 +43,48 @@ test('a removed star stays removed', async () => {
 test('another item has its own stars', async () => {
   const fixture = await createStarFixture();
 
-  await fixture.actions.openItem((await addTestItem(fixture, { sentences: createEvenSentences(3) })).id);
+  await fixture.actions.openItem(
+    (await addTestItem(fixture, { sentences: createEvenSentences(3) })).id,
+  );
 
   expect(fixture.getStars().starredIndices).toEqual([]);
 });
 
 test.each([
-  ['an earlier split', [[0, 1000], [1000, 2000], [2000, 4000], [4000, 6000]], [2]],
-  ['a merge', [[0, 4000], [4000, 6000]], [0]],
-  ['cues with a gap at its time', [[0, 2800], [5000, 6000]], [0]],
-  ['cues that end before it', [[0, 500], [500, 1000]], [1]],
+  [
+    'an earlier split',
+    [
+      [0, 1000],
+      [1000, 2000],
+      [2000, 4000],
+      [4000, 6000],
+    ],
+    [2],
+  ],
+  [
+    'a merge',
+    [
+      [0, 4000],
+      [4000, 6000],
+    ],
+    [0],
+  ],
+  [
+    'cues with a gap at its time',
+    [
+      [0, 2800],
+      [5000, 6000],
+    ],
+    [0],
+  ],
+  [
+    'cues that end before it',
+    [
+      [0, 500],
+      [500, 1000],
+    ],
+    [1],
+  ],
 ])('a star follows its time through %s', async (_name, rangesMs, expectedIndices) => {
   const { getStars, replaceSentences } = await createStarFixture();
 
@@ -64,7 +98,11 @@ test('undoing a merge restores both stars', async () => {
   getStars().toggleStar(2);
   await replaceSentences([[0, 6000]]);
 
-  await replaceSentences([[0, 2000], [2000, 4000], [4000, 6000]]);
+  await replaceSentences([
+    [0, 2000],
+    [2000, 4000],
+    [4000, 6000],
+  ]);
 
   expect(getStars().starredIndices).toEqual([1, 2]);
 });

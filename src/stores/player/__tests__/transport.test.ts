@@ -9,17 +9,25 @@ import {
 freezeJavaScriptTimers();
 
 describe('previous and next', () => {
-  test.each(['continuous', 'pauseAtEnd'])('next plays the next cue from its start in %s mode', async (mode) => {
-    const { actions, clock, getPlayer } = await createPlaybackFixture({
-      mode,
-      item: { sentences: createSentences([[0, 1000], [5000, 6000]]) },
-    });
+  test.each(['continuous', 'pauseAtEnd'])(
+    'next plays the next cue from its start in %s mode',
+    async (mode) => {
+      const { actions, clock, getPlayer } = await createPlaybackFixture({
+        mode,
+        item: {
+          sentences: createSentences([
+            [0, 1000],
+            [5000, 6000],
+          ]),
+        },
+      });
 
-    actions.skipToNext();
-    await clock.advanceTime(500);
+      actions.skipToNext();
+      await clock.advanceTime(500);
 
-    expect(getPlayer().heardSpans).toEqual([{ startMs: 5000, endMs: 5500, rate: 1 }]);
-  });
+      expect(getPlayer().heardSpans).toEqual([{ startMs: 5000, endMs: 5500, rate: 1 }]);
+    },
+  );
 
   test('previous on the first sentence repeats it', async () => {
     const { actions, clock, getPlayer } = await createPlayingFixture();
@@ -96,7 +104,11 @@ describe('the long press', () => {
   });
 
   test('release restores the rate and arms the stop of the sentence reached', async () => {
-    const { actions, clock, getPlayer } = await createPlayingFixture({ item, mode: 'pauseAtEnd', speed: 0.8 });
+    const { actions, clock, getPlayer } = await createPlayingFixture({
+      item,
+      mode: 'pauseAtEnd',
+      speed: 0.8,
+    });
     actions.startFastForward();
     await clock.advanceTime(2500);
 
@@ -151,14 +163,17 @@ describe('playback for Edit', () => {
     expect(getPlayer().positionMs).toBe(4000);
   });
 
-  test.each(['continuous', 'interval', 'loop'])('an audition plays once in %s mode', async (mode) => {
-    const { actions, clock, getPlayer } = await createPlaybackFixture({ mode });
+  test.each(['continuous', 'interval', 'loop'])(
+    'an audition plays once in %s mode',
+    async (mode) => {
+      const { actions, clock, getPlayer } = await createPlaybackFixture({ mode });
 
-    actions.auditionRange({ startMs: 2000, endMs: 4000 });
-    await clock.advanceTime(10_000);
+      actions.auditionRange({ startMs: 2000, endMs: 4000 });
+      await clock.advanceTime(10_000);
 
-    expect(getPlayer().heardSpans).toEqual([{ startMs: 2000, endMs: 4000, rate: 1 }]);
-  });
+      expect(getPlayer().heardSpans).toEqual([{ startMs: 2000, endMs: 4000, rate: 1 }]);
+    },
+  );
 });
 
 describe('settings', () => {
