@@ -1,6 +1,6 @@
 import { findSentenceIndex } from '../segmentation/sentenceSearch';
 import type { Sentence, Waveform } from '../segmentation/types';
-import type { ItemChanges, Library, LibraryChange } from './types';
+import type { ItemChanges, Library, LibraryChange, MediaItem } from './types';
 
 /** Replaces an item's sentences and the fields that derive from them. Null for a deleted item. */
 export function planSentenceReplacement(
@@ -26,13 +26,18 @@ export function planSentenceReplacement(
   };
 }
 
+/** Whether replacing the item's sentences would lose something that detection cannot restore. */
+export function hasAuthoredSentences(item: MediaItem): boolean {
+  return item.segSource !== 'auto' && item.sentenceCount > 0;
+}
+
 interface AnalysisResult {
   waveform: Waveform;
   sentences: Sentence[];
   durationMs: number;
 }
 
-/** An item that already has sentences keeps them and gains only the waveform. */
+/** An item with subtitles or manual edits keeps them and gains only the waveform. */
 export function planAnalysisResult(
   library: Library,
   itemId: string,
@@ -40,7 +45,7 @@ export function planAnalysisResult(
 ): LibraryChange | null {
   const item = library.items[itemId];
   if (!item) return null;
-  if (item.segStatus === 'ready') {
+  if (hasAuthoredSentences(item)) {
     return { items: [{ ...item, hasWaveform: true }], content: { itemId, waveform } };
   }
   return {

@@ -19,7 +19,7 @@ function listStems(subtitleName: string): string[] {
 }
 
 /** Returns the item for a subtitle file that lies in `folderId`, or null. */
-export type MatchSubtitle = (subtitleName: string, folderId: string | null) => MediaItem | null;
+type MatchSubtitle = (subtitleName: string, folderId: string | null) => MediaItem | null;
 
 /** An item in the subtitle file's folder wins; an item elsewhere must be the only candidate. */
 export function createSubtitleMatcher(items: MediaItem[]): MatchSubtitle {
@@ -47,9 +47,4 @@ export function createSubtitleMatcher(items: MediaItem[]): MatchSubtitle {
     const candidates = stems.map((stem) => itemsByStem.get(stem)).find(Boolean);
     return itemInFolder ?? (candidates?.length === 1 ? candidates[0] : null);
   };
-}
-
-/** Whether replacing the item's sentences would lose something that detection cannot restore. */
-export function hasAuthoredSentences(item: MediaItem): boolean {
-  return item.segSource !== 'auto' && item.sentenceCount > 0;
 }

@@ -70,10 +70,7 @@ export async function analyzeItem(
   const durationMs = getMeasuredDurationMs(item, waveform);
   if (durationMs === 0) throw new Error(`Item ${itemId} decoded to 0 samples`);
 
-  const sentences =
-    item.segStatus === 'ready'
-      ? []
-      : await detectSentences(waveform, durationMs, item, yieldControl);
+  const sentences = await detectSentences(waveform, durationMs, item, yieldControl);
   await library
     .getState()
     .commitChange((current) =>

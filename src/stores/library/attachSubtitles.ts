@@ -1,8 +1,7 @@
 import { t } from 'i18next';
 
 import { MAX_DURATION_MS } from '../../domain/library/limits';
-import { planSentenceReplacement } from '../../domain/library/planSentences';
-import { hasAuthoredSentences } from '../../domain/library/subtitleMatching';
+import { hasAuthoredSentences, planSentenceReplacement } from '../../domain/library/planSentences';
 import type { MediaItem } from '../../domain/library/types';
 import type { LibraryDependencies } from './dependencies';
 import type { EntryList, EntryProgress, ImportEntry, SourceFile } from './importEntries';

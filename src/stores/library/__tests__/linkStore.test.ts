@@ -1,32 +1,10 @@
 import { createLibraryFixture, SUBTITLE_TEXT } from '../../../test-utils/createLibraryFixture';
+import { createLinkedFixture } from '../../../test-utils/createLinkedFixture';
 import { flushPromises } from '../../../test-utils/FakeClock';
-
-const FILES = { 'Season 1/1.mp4': { sizeBytes: 100 }, 'Season 1/2.mp4': { sizeBytes: 200 } };
-
-async function createFixture(files = FILES) {
-  const app = await createLibraryFixture();
-  const directory = await app.linkDirectory('Films', files);
-  const rootId = app.getFolder('Films').id;
-  const { fileSystem, directoryAccess } = app.services;
-  return {
-    ...app,
-    directory,
-    rootId,
-    addFile: (path, options?) => fileSystem.addDirectoryFile(directory, path, options),
-    removeFile: (path) => fileSystem.removeDirectoryEntry(directory, path),
-    breakLink: () => directoryAccess.grants.delete(directory.bookmark),
-    rescanFolder: () => app.stores.links.getState().rescanFolder(rootId),
-    deleteSelection: app.stores.organizer.getState().deleteSelection,
-    relinkFolder(newFiles) {
-      app.prepareDirectory('Moved', newFiles);
-      return app.stores.links.getState().relinkFolder(rootId);
-    },
-  };
-}
 
 describe('linking', () => {
   test('mirrors the media files and copies nothing', async () => {
-    const app = await createFixture({
+    const app = await createLinkedFixture({
       '10.MP4': {},
       '2.mp3': {},
       '._2.mp3': {},
@@ -39,14 +17,14 @@ describe('linking', () => {
   });
 
   test('probes only the files that are on the device', async () => {
-    const app = await createFixture({ 'here.mp4': {}, 'cloud.mp4': { isDownloaded: false } });
+    const app = await createLinkedFixture({ 'here.mp4': {}, 'cloud.mp4': { isDownloaded: false } });
 
     expect(app.getItem('here').durationMs).toBe(6000);
     expect(app.getItem('cloud')).toMatchObject({ durationMs: null, downloaded: false });
   });
 
   test('a directory is linked only once', async () => {
-    const app = await createFixture();
+    const app = await createLinkedFixture();
     app.services.directoryAccess.nextDirectory = app.directory;
 
     await app.stores.links.getState().linkDirectory();
@@ -56,7 +34,7 @@ describe('linking', () => {
   });
 
   test('deleting the root releases its grant', async () => {
-    const app = await createFixture();
+    const app = await createLinkedFixture();
 
     await app.deleteSelection({ folderIds: [app.rootId] });
 
@@ -64,7 +42,7 @@ describe('linking', () => {
   });
 
   test('a renewed bookmark is stored', async () => {
-    const app = await createFixture();
+    const app = await createLinkedFixture();
     app.services.directoryAccess.grants.set(app.directory.bookmark, {
       ...app.directory,
       bookmark: 'renewed',
@@ -76,62 +54,9 @@ describe('linking', () => {
   });
 });
 
-describe('opening an item', () => {
-  test('starts its first analysis', async () => {
-    const app = await createLibraryFixture((await createFixture()).services);
-
-    await app.openItem(app.getItem('1').id);
-
-    expect(app.getItems().map((item) => item.segStatus)).toEqual(['ready', 'none']);
-  });
-
-  test('downloads a cloud file and learns its duration', async () => {
-    const app = await createFixture({ 'cloud.mp4': { isDownloaded: false } });
-    const itemId = app.getItem('cloud').id;
-    app.services.directoryAccess.downloadGate.pause();
-
-    const opening = app.openItem(itemId);
-    await flushPromises();
-    expect([...app.stores.mediaSource.getState().downloadingItemIds]).toEqual([itemId]);
-    app.services.directoryAccess.downloadGate.resume();
-    await opening;
-
-    expect(app.getItem('cloud')).toMatchObject({ downloaded: true, durationMs: 6000 });
-    expect(app.stores.mediaSource.getState().downloadingItemIds.size).toBe(0);
-  });
-
-  test.each([
-    ['has no decoder', { probeError: 'noDecoder' }],
-    ['is longer than 24 hours', { durationMs: 24 * 60 * 60 * 1000 + 1 }],
-  ])('is unplayable when the file %s', async (_title, options) => {
-    const app = await createFixture({ 'a.mkv': options });
-
-    expect(await app.openItem(app.getItem('a').id)).toEqual({ status: 'unplayable' });
-  });
-
-  test('marks a missing file unavailable', async () => {
-    const app = await createFixture();
-    app.removeFile('Season 1/1.mp4');
-
-    expect(await app.openItem(app.getItem('1').id)).toEqual({ status: 'unavailable' });
-    expect(app.getItem('1').available).toBe(false);
-  });
-
-  test.each(['Lec\u0327on', '100% #1?', 'AC/DC', '日本語 🎧'])(
-    'finds a file and directory named %s',
-    async (name) => {
-      const app = await createFixture({});
-      app.addFile([name, `${name}.mp3`]);
-      await app.rescanFolder();
-
-      expect((await app.openItem(app.getItems()[0].id)).status).toBe('ready');
-    },
-  );
-});
-
 describe('rescanning', () => {
   test('expanding the folder adds new files and marks missing ones unavailable', async () => {
-    const app = await createFixture();
+    const app = await createLinkedFixture();
     app.stores.folderExpansion.getState().toggleFolder(app.rootId);
     app.addFile('Season 1/3.mp4');
     app.removeFile('Season 1/1.mp4');
@@ -147,7 +72,7 @@ describe('rescanning', () => {
   });
 
   test('a deleted item stays deleted', async () => {
-    const app = await createFixture();
+    const app = await createLinkedFixture();
     await app.deleteSelection({ itemIds: [app.getItem('1').id] });
 
     await app.rescanFolder();
@@ -156,7 +81,7 @@ describe('rescanning', () => {
   });
 
   test('an item deleted during the scan stays deleted', async () => {
-    const app = await createFixture();
+    const app = await createLinkedFixture();
 
     await Promise.all([
       app.rescanFolder(),
@@ -167,7 +92,7 @@ describe('rescanning', () => {
   });
 
   test('a deleted subfolder stays deleted when it gains a file', async () => {
-    const app = await createFixture();
+    const app = await createLinkedFixture();
     await app.deleteSelection({ folderIds: [app.getFolder('Season 1').id] });
     app.addFile('Season 1/3.mp4');
 
@@ -176,8 +101,21 @@ describe('rescanning', () => {
     expect(app.describeTree()).toEqual(['Films/']);
   });
 
+  test('a replaced file is segmented again when it opens', async () => {
+    const app = await createLinkedFixture();
+    await app.openItem(app.getItem('1').id);
+    app.addFile('Season 1/1.mp4', { sizeBytes: 150, durationMs: 9000 });
+    await app.rescanFolder();
+
+    await app.openItem(app.getItem('1').id);
+
+    expect(app.stores.segmentation.getState().sentences).toEqual([
+      { startMs: 0, endMs: 9000, text: null },
+    ]);
+  });
+
   test('a replaced file is probed again', async () => {
-    const app = await createFixture();
+    const app = await createLinkedFixture();
     app.addFile('Season 1/1.mp4', { sizeBytes: 150, durationMs: 9000 });
 
     await app.rescanFolder();
@@ -188,7 +126,7 @@ describe('rescanning', () => {
 
 describe('a broken link', () => {
   test('is unavailable at the next launch and keeps its records', async () => {
-    const app = await createFixture();
+    const app = await createLinkedFixture();
     app.breakLink();
 
     const nextLaunch = await createLibraryFixture(app.services);
@@ -198,7 +136,7 @@ describe('a broken link', () => {
   });
 
   test('recovers when its bookmark resolves again', async () => {
-    const app = await createFixture();
+    const app = await createLinkedFixture();
     app.breakLink();
     await app.rescanFolder();
     app.services.directoryAccess.grants.set(app.directory.bookmark, app.directory);
@@ -214,7 +152,7 @@ describe('a broken link', () => {
     ['relative path', 'Season 1/1.mp4', 101],
     ['name and size', 'Archive/S01/1.mp4', 100],
   ])('relinks by %s and keeps sentences and progress', async (_title, path, sizeBytes) => {
-    const app = await createFixture();
+    const app = await createLinkedFixture();
     const { id } = app.getItem('1');
     await app.openItem(id);
     await app.stores.library.getState().updateItem(id, { lastPositionMs: 2500 });
@@ -233,7 +171,7 @@ describe('a broken link', () => {
   });
 
   test('a relink to renamed directories leaves no old folder and no deleted item', async () => {
-    const app = await createFixture();
+    const app = await createLinkedFixture();
     await app.deleteSelection({ itemIds: [app.getItem('1').id] });
 
     await app.relinkFolder({ 'S01/1.mp4': { sizeBytes: 100 }, 'S01/2.mp4': { sizeBytes: 200 } });
@@ -243,7 +181,7 @@ describe('a broken link', () => {
   });
 
   test('declining a relink that matches nothing changes nothing', async () => {
-    const app = await createFixture();
+    const app = await createLinkedFixture();
     const previousItems = app.getItems();
 
     const relink = app.relinkFolder({ 'other.mp3': {} });
@@ -256,31 +194,8 @@ describe('a broken link', () => {
   });
 });
 
-describe('importing a copy', () => {
-  test('keeps the id, sentences and progress', async () => {
-    const app = await createFixture();
-    await app.openItem(app.getItem('1').id);
-    await app.stores.library.getState().updateItem(app.getItem('1').id, { lastPositionMs: 2500 });
-    const linkedItem = app.getItem('1');
-
-    await app.stores.linkedCopy.getState().importLinkedCopy(linkedItem.id);
-
-    const [fileUri] = app.services.fileSystem.listStoredPaths();
-    expect(app.getItem('1')).toEqual({ ...linkedItem, linked: false, fileUri });
-  });
-
-  test('does not make a rescan add the original again', async () => {
-    const app = await createFixture();
-    await app.stores.linkedCopy.getState().importLinkedCopy(app.getItem('1').id);
-
-    await app.rescanFolder();
-
-    expect(app.getItems()).toMatchObject([{ linked: false, available: true }, { linked: true }]);
-  });
-});
-
 test('no operation writes to or deletes a linked original', async () => {
-  const app = await createFixture({
+  const app = await createLinkedFixture({
     '1.mp3': {},
     '1.srt': { text: SUBTITLE_TEXT },
     'media/2.mp3': {},
