@@ -16,7 +16,6 @@ export async function readLibrary(database: Database): Promise<Library> {
   };
 }
 
-/** The number of statements does not depend on the number of rows in `change`. */
 export async function writeLibraryChange(database: Database, change: LibraryChange): Promise<void> {
   await writeFolders(database, change.folders ?? []);
   await writeItems(database, change.items ?? []);
@@ -24,7 +23,8 @@ export async function writeLibraryChange(database: Database, change: LibraryChan
   await deleteRows(database, 'mediaItems', change.deletedItemIds ?? []);
   await deleteRows(database, 'folders', change.deletedFolderIds ?? []);
 
-  const { content } = change;
-  if (content?.sentences) await writeSentences(database, content.itemId, content.sentences);
-  if (content?.waveform) await writeWaveform(database, content.itemId, content.waveform);
+  for (const { itemId, sentences, waveform } of change.contents ?? []) {
+    if (sentences) await writeSentences(database, itemId, sentences);
+    if (waveform) await writeWaveform(database, itemId, waveform);
+  }
 }

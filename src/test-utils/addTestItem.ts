@@ -58,7 +58,7 @@ export async function addTestItem(
         ...fields,
       }),
     ],
-    content: sentences && { itemId: id, sentences, waveform },
+    contents: sentences ? [{ itemId: id, sentences, waveform }] : [],
   }));
   return stores.library.getState().items[id];
 }

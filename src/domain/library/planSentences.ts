@@ -22,7 +22,7 @@ export function planSentenceReplacement(
         sentenceCount: sentences.length,
       },
     ],
-    content: { itemId, sentences },
+    contents: [{ itemId, sentences }],
   };
 }
 
@@ -46,7 +46,7 @@ export function planAnalysisResult(
   const item = library.items[itemId];
   if (!item) return null;
   if (hasAuthoredSentences(item)) {
-    return { items: [{ ...item, hasWaveform: true }], content: { itemId, waveform } };
+    return { items: [{ ...item, hasWaveform: true }], contents: [{ itemId, waveform }] };
   }
   return {
     ...planSentenceReplacement(library, itemId, sentences, {
@@ -54,7 +54,7 @@ export function planAnalysisResult(
       hasWaveform: true,
       durationMs,
     }),
-    content: { itemId, sentences, waveform },
+    contents: [{ itemId, sentences, waveform }],
   };
 }
 

@@ -82,7 +82,7 @@ export interface LibraryChange {
   /** Includes every item of a deleted folder. */
   deletedItemIds?: string[];
   exclusions?: LinkExclusion[];
-  content?: { itemId: string; sentences?: Sentence[]; waveform?: Waveform };
+  contents?: { itemId: string; sentences?: Sentence[]; waveform?: Waveform }[];
 }
 
 /** A file found in a picked or linked directory. */

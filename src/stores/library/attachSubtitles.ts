@@ -1,15 +1,21 @@
 import { t } from 'i18next';
 
+import { splitIntoBatches } from '../../domain/library/batches';
 import { MAX_DURATION_MS } from '../../domain/library/limits';
 import { hasAuthoredSentences, planSentenceReplacement } from '../../domain/library/planSentences';
-import type { MediaItem } from '../../domain/library/types';
+import type { Library, LibraryChange, MediaItem } from '../../domain/library/types';
+import type { Sentence } from '../../domain/segmentation/types';
 import type { LibraryDependencies } from './dependencies';
-import type { EntryList, EntryProgress, ImportEntry, SourceFile } from './importEntries';
+import type { EntryList, ImportEntry } from './importEntries';
 import { readSubtitleFile } from './readSubtitleFile';
 
 export interface SubtitleAttachment {
   entry: ImportEntry;
   itemId: string;
+}
+
+interface ParsedAttachment extends SubtitleAttachment {
+  sentences: Sentence[];
 }
 
 /** A cloud file is not downloaded for its duration: the sentences are clamped when it opens. */
@@ -33,32 +39,62 @@ function confirmReplacement({ dialog }: LibraryDependencies, items: MediaItem[])
   });
 }
 
-/** Resolves to null when the item gained subtitles or edits that the learner was not asked about. */
-async function attachFile(
+/** Resolves to no value when the item is gone or the file is malformed, which its entry shows. */
+async function parseAttachment(
   dependencies: LibraryDependencies,
-  file: SourceFile,
-  itemId: string,
-  mayReplace: boolean,
-): Promise<EntryProgress | null> {
+  entryList: EntryList,
+  { entry, itemId }: SubtitleAttachment,
+): Promise<ParsedAttachment[]> {
   const { services, library } = dependencies;
   const item = library.getState().items[itemId];
-  if (!item) return { status: 'subtitleUnmatched' };
-  // A failed download makes the read fail, which reports it.
-  if (file.isDownloaded === false)
-    await services.directoryAccess.downloadFile(file.uri).catch(() => undefined);
-  const result = await readSubtitleFile(
-    services.fileStorage,
-    file,
-    await resolveDurationMs(dependencies, item),
-  );
-  if (!result.ok) return { status: 'subtitleMalformed', error: result.error };
+  if (!item) return [];
+  if (entry.file.isDownloaded === false) {
+    // A failed download makes the read fail, which reports it.
+    await services.directoryAccess.downloadFile(entry.file.uri).catch(() => undefined);
+  }
+  const durationMs = await resolveDurationMs(dependencies, item);
+  const result = await readSubtitleFile(services.fileStorage, entry.file, durationMs);
+  if (result.ok) return [{ entry, itemId, sentences: result.sentences }];
+  entryList.updateEntry(entry.id, { status: 'subtitleMalformed', error: result.error });
+  return [];
+}
 
-  const change = await library.getState().commitChange((current) => {
-    const currentItem = current.items[itemId];
-    if (!currentItem || (hasAuthoredSentences(currentItem) && !mayReplace)) return null;
-    return planSentenceReplacement(current, itemId, result.sentences, { segSource: 'subtitle' });
+/** Leaves out an item with subtitles or edits that the learner has not agreed to replace. */
+function planAttachments(
+  library: Library,
+  attachments: ParsedAttachment[],
+  replaceableIds: ReadonlySet<string>,
+): LibraryChange | null {
+  const changes = attachments.flatMap(({ itemId, sentences }) => {
+    const item = library.items[itemId];
+    if (item && hasAuthoredSentences(item) && !replaceableIds.has(itemId)) return [];
+    return planSentenceReplacement(library, itemId, sentences, { segSource: 'subtitle' }) ?? [];
   });
-  return change && { status: 'subtitleAttached', itemId };
+  if (changes.length === 0) return null;
+  return {
+    items: changes.flatMap((change) => change.items ?? []),
+    contents: changes.flatMap((change) => change.contents ?? []),
+  };
+}
+
+async function attachBatch(
+  dependencies: LibraryDependencies,
+  entryList: EntryList,
+  attachments: SubtitleAttachment[],
+  replaceableIds: ReadonlySet<string>,
+): Promise<void> {
+  const parsedAttachments: ParsedAttachment[] = [];
+  for (const attachment of attachments) {
+    parsedAttachments.push(...(await parseAttachment(dependencies, entryList, attachment)));
+  }
+  const change = await dependencies.library
+    .getState()
+    .commitChange((current) => planAttachments(current, parsedAttachments, replaceableIds));
+  const attachedIds = new Set(change?.items?.map((item) => item.id));
+  for (const { entry, itemId } of parsedAttachments) {
+    if (attachedIds.has(itemId))
+      entryList.updateEntry(entry.id, { status: 'subtitleAttached', itemId });
+  }
 }
 
 /**
@@ -80,14 +116,8 @@ export async function attachSubtitles(
   const replaceableIds = new Set(isConfirmed ? authoredItems.map((item) => item.id) : []);
 
   try {
-    for (const { entry, itemId } of attachments) {
-      const progress = await attachFile(
-        dependencies,
-        entry.file,
-        itemId,
-        replaceableIds.has(itemId),
-      );
-      if (progress) entryList.updateEntry(entry.id, progress);
+    for (const batch of splitIntoBatches(attachments)) {
+      await attachBatch(dependencies, entryList, batch, replaceableIds);
     }
   } catch (error) {
     toast.getState().reportSaveFailure(error);

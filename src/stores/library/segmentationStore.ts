@@ -65,8 +65,9 @@ export function createSegmentationStore(
     readWaveform: (itemId) => connection.runQuery((database) => readWaveform(database, itemId)),
   }));
 
-  library.getState().addChangeListener(({ content }) => {
-    if (content?.itemId === store.getState().itemId) store.setState(content);
+  library.getState().addChangeListener(({ contents }) => {
+    const content = contents?.find(({ itemId }) => itemId === store.getState().itemId);
+    if (content) store.setState(content);
   });
   library.subscribe(({ items }) => {
     const { itemId } = store.getState();

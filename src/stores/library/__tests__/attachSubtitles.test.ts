@@ -64,6 +64,27 @@ test('an unmatched file attaches to the item that the learner picks', async () =
   expect(app.getItem('a')).toMatchObject({ segSource: 'subtitle', sentenceCount: 2 });
 });
 
+test('attaching many files changes the library a bounded number of times', async () => {
+  const names = Array.from({ length: 200 }, (_, index) => String(index));
+  const app = await createFixture({});
+  await app.linkDirectory(
+    'Course',
+    Object.fromEntries(
+      names.flatMap((name) => [
+        [`${name}.mp3`, {}],
+        [`${name}.srt`, SUBTITLES],
+      ]),
+    ),
+  );
+  const listener = jest.fn();
+  app.stores.library.subscribe(listener);
+
+  await app.attachAll();
+
+  expect(app.stores.fileImport.getState().statusCounts.subtitleAttached).toBe(200);
+  expect(listener).toHaveBeenCalledTimes(100);
+});
+
 test('attaching all takes one file per item', async () => {
   const app = await createFixture({ 'a.mp3': {}, 'a.en.srt': SUBTITLES, 'a.fr.srt': SUBTITLES });
 
