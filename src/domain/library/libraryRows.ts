@@ -2,7 +2,7 @@ import { groupSorted } from './folderTree';
 import type { Folder, Library, MediaItem } from './types';
 
 /** Covers a folder and all its descendants. */
-export interface FolderTotals {
+interface FolderTotals {
   itemCount: number;
   /** The sum of the known durations. */
   durationMs: number;

@@ -16,11 +16,7 @@ export function isMovableFolder(folder: Folder): boolean {
 }
 
 /** A null `parentId` is the top level. */
-export function canMoveFolder(
-  folders: Folders,
-  folderId: string,
-  parentId: string | null,
-): boolean {
+function canMoveFolder(folders: Folders, folderId: string, parentId: string | null): boolean {
   const folder = folders[folderId];
   if (!folder || !isMovableFolder(folder)) return false;
   if (parentId === null) return true;

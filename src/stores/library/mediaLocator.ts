@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { readSentences } from '../../database/sentenceRepository';
@@ -8,6 +9,7 @@ import { planSentenceClamp } from '../../domain/library/planSentences';
 import type { MediaItem } from '../../domain/library/types';
 import type { DirectoryEntry, OpenDirectory } from '../../services/directoryAccess/DirectoryAccess';
 import type { BaseDependencies } from '../createBaseStores';
+import { describeRejection } from './describeProblems';
 import type { LibraryStore } from './libraryStore';
 import { probeMedia } from './probeMedia';
 
@@ -26,7 +28,7 @@ export interface MediaLocator {
 const UNAVAILABLE: MediaSource = { status: 'unavailable' };
 
 export function createMediaLocator(
-  { services, connection }: BaseDependencies,
+  { services, connection, toast }: BaseDependencies,
   library: LibraryStore,
 ): MediaLocator {
   const { audioAnalyzer, directoryAccess, fileStorage } = services;
@@ -68,6 +70,9 @@ export function createMediaLocator(
     downloads.setState({ downloadingItemIds: new Set([...getOtherIds(), itemId]) });
     try {
       await directoryAccess.downloadFile(uri);
+    } catch (error) {
+      toast.getState().showToast({ kind: 'error', message: t('storage.link.downloadFailed') });
+      throw error;
     } finally {
       downloads.setState({ downloadingItemIds: new Set(getOtherIds()) });
     }
@@ -91,7 +96,14 @@ export function createMediaLocator(
     if (!entry.isDownloaded) await downloadItem(item.id, entry.uri);
 
     const result = await probeMedia(audioAnalyzer, entry.uri);
-    if (!result.ok) return { status: 'unplayable' };
+    if (!result.ok) {
+      if (result.problem === 'tooLong') {
+        toast
+          .getState()
+          .showToast({ kind: 'error', message: describeRejection('tooLong', item.fileName) });
+      }
+      return { status: 'unplayable' };
+    }
     if (item.durationMs === null || !item.available || !item.downloaded) {
       const { mediaType, durationMs } = result.probe;
       if (item.durationMs === null) await clampSentences(item.id, durationMs);

@@ -5,7 +5,7 @@ import {
   type MediaProbe,
 } from '../../services/audioAnalyzer/AudioAnalyzer';
 
-export type MediaProblem = 'unreadable' | 'undecodable' | 'noAudioTrack' | 'tooLong';
+type MediaProblem = 'unreadable' | 'undecodable' | 'noAudioTrack' | 'tooLong';
 
 type ProbeResult = { ok: true; probe: MediaProbe } | { ok: false; problem: MediaProblem };
 

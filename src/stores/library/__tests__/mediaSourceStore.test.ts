@@ -35,6 +35,26 @@ describe('opening a linked item', () => {
     expect(await app.openItem(app.getItem('a').id)).toEqual({ status: 'unplayable' });
   });
 
+  test('names the duration limit for a longer file', async () => {
+    const app = await createLinkedFixture({ 'a.mp3': { durationMs: 24 * 60 * 60 * 1000 + 1 } });
+
+    await app.openItem(app.getItem('a').id);
+
+    expect(app.getToastMessage()).toBe('Longer than the limit of 24 hours');
+  });
+
+  test('reports a failed download and keeps the item available for another try', async () => {
+    const app = await createLinkedFixture({ 'cloud.mp4': { isDownloaded: false } });
+    jest
+      .spyOn(app.services.directoryAccess, 'downloadFile')
+      .mockRejectedValueOnce(new Error('offline'));
+
+    await app.openItem(app.getItem('cloud').id);
+
+    expect(app.getToastMessage()).toContain('Could not download');
+    expect(app.getItem('cloud')).toMatchObject({ available: true, downloaded: false });
+  });
+
   test('marks a missing file unavailable', async () => {
     const app = await createLinkedFixture();
     app.removeFile('Season 1/1.mp4');
