@@ -51,9 +51,6 @@ export function connectLockScreen(
     hasRequestedPermission = true;
     const isGranted = await remoteControls.requestPermission().catch(() => false);
     playback.setState({ areNotificationsRefused: !isGranted });
-    // Android has dropped what was shown before the learner answered.
-    if (isGranted && shownValues) shownValues = [];
-    updateNowPlaying();
   }
 
   function updateNowPlaying(): void {

@@ -53,9 +53,8 @@ export function createPlaybackController(dependencies: BaseDependencies): Playba
   }
 
   async function continueAfterPurchase(): Promise<void> {
-    const refusedPlayer = player;
     const hasAccess = await paywall.getState().requestFullAccess('playbackLimit');
-    if (hasAccess && player && player === refusedPlayer) dispatchEvent({ type: 'playRequested' });
+    if (hasAccess && player) dispatchEvent({ type: 'playRequested' });
   }
 
   function executeCommand(command: PlaybackCommand): void {

@@ -103,6 +103,18 @@ test('playback continues after a purchase', async () => {
   expect(getState().isLimitReached).toBe(false);
 });
 
+test('an item that was opened at the limit plays after a purchase', async () => {
+  const fixture = await createExpiredFixture();
+  await fixture.clock.advanceTime(61_000);
+  const { id } = await addTestItem(fixture, { sentences });
+  await fixture.actions.openItem(id, { shouldPlay: true });
+
+  fixture.stores.entitlement.getState().recordStoreAnswer(true);
+  await fixture.clock.advanceTime(SUCCESS_DISPLAY_MS + 500);
+
+  expect(fixture.getPlayer().positionMs).toBe(500);
+});
+
 test('the next launch has 60 s again', async () => {
   const { clock, relaunchApp } = await createExpiredFixture();
   await clock.advanceTime(61_000);
