@@ -13,6 +13,7 @@ import { createBrowserBrightness } from './createBrowserBrightness';
 import { createBrowserDirectoryAccess } from './createBrowserDirectoryAccess';
 import { APP_DIRECTORY, createBrowserFileStorage } from './createBrowserFileStorage';
 import { externalDrive } from './externalDrive';
+import { keepVideoMounted } from './keepVideoMounted';
 import { deleteEntry } from './privateFileSystem';
 
 const browserClock: Clock = {
@@ -70,7 +71,7 @@ export function createBrowserPlatform(): DevPlatform {
       haptics: { playHaptic: ignoreRequest },
       incomingFiles: { addListener: ignoreListener },
       keyValueStore: AsyncStorage,
-      mediaPlayerProvider: createExpoMediaPlayerProvider(),
+      mediaPlayerProvider: keepVideoMounted(createExpoMediaPlayerProvider()),
       remoteControls: {
         requestPermission: grantRequest,
         showNowPlaying: ignoreRequest,
