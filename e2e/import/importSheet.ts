@@ -1,0 +1,24 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { findAddAction, getButton, waitForSheetsToClose } from '../library/libraryScreen';
+import { chooseFiles, type TestFile } from '../support/files';
+
+/** Two cues. */
+export const VALID_SUBTITLES =
+  '1\n00:00:00,000 --> 00:00:02,000\nBonjour.\n\n2\n00:00:03,000 --> 00:00:05,000\nMerci.\n';
+/** Line 6 has no valid end time. */
+export const MALFORMED_SUBTITLES = VALID_SUBTITLES.replace('00:00:05,000', 'later');
+
+export function getEntry(page: Page, fileName: string): Locator {
+  return page.getByTestId('import-row').filter({ has: page.getByText(fileName, { exact: true }) });
+}
+
+export async function importFiles(page: Page, files: TestFile[]): Promise<void> {
+  await chooseFiles(await findAddAction(page, 'Import files'), files);
+}
+
+/** Waits for the import to end, and closes its sheet. */
+export async function finishImport(page: Page): Promise<void> {
+  await getButton(page, 'Done').tap();
+  await waitForSheetsToClose(page);
+}
