@@ -87,6 +87,6 @@ const useStyles = createStyleHook((colors) => ({
   days: { flexDirection: 'row', gap: 4 },
   day: { flex: 1, height: 5, borderRadius: 2.5, backgroundColor: colors.surfaceMuted },
   remainingDay: { backgroundColor: colors.accent },
-  footer: { marginTop: -10, marginRight: -12 },
+  footer: { marginTop: -10, marginRight: -9 },
   terms: { flex: 1, minWidth: 110, paddingVertical: 6 },
 }));

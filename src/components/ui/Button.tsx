@@ -99,7 +99,7 @@ export function Button({
 const useStyles = createStyleHook((colors) => ({
   face: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   regular: { minHeight: 52, gap: 8, paddingHorizontal: 16, paddingVertical: 8 },
-  small: { minHeight: MIN_TOUCH_SIZE, gap: 6, paddingHorizontal: 12, paddingVertical: 4 },
+  small: { minHeight: MIN_TOUCH_SIZE, gap: 6, paddingHorizontal: 9, paddingVertical: 4 },
   label: { flexShrink: 1 },
   tonal: { borderRadius: RADII.chip, backgroundColor: colors.accentContainer },
   outline: { borderRadius: RADII.chip, borderWidth: 1, borderColor: colors.border },
