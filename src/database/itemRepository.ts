@@ -19,6 +19,7 @@ const COLUMNS = [
   'lastSentenceIndex',
   'sentenceCount',
   'hasWaveform',
+  'seekAccuracy',
   'segStatus',
   'segSource',
   'sensitivity',

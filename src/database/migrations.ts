@@ -92,4 +92,8 @@ export const MIGRATIONS: readonly string[] = [
   );
   CREATE INDEX recordingsByItem ON recordings (itemId);
   `,
+  `
+  ALTER TABLE mediaItems ADD COLUMN seekAccuracy TEXT NOT NULL DEFAULT 'unchecked'
+    CHECK (seekAccuracy IN ('unchecked', 'exact', 'inexact', 'acknowledged'));
+  `,
 ];

@@ -2,8 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FileStorage } from '../services/fileStorage/FileStorage';
 import { MEDIA_DIRECTORY } from './library/mediaFiles';
+import { RECORDING_DIRECTORY } from './player/recordingFiles';
 
-const STORAGE_DIRECTORIES = [MEDIA_DIRECTORY, 'recordings'];
+const STORAGE_DIRECTORIES = [MEDIA_DIRECTORY, RECORDING_DIRECTORY];
 
 interface StorageUsageState {
   /** The size of the imported media and the recordings; null until it has been measured. */

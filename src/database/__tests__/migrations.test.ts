@@ -74,3 +74,25 @@ test('version 1 sentences, waveforms and exclusions open in the current version'
     { relativePath: 'trailer.mp4', sizeBytes: 50 },
   ]);
 });
+
+test('version 2 stars and recordings open in the current version', async () => {
+  const database = createTestDatabase();
+  await prepareDatabase(database, MIGRATIONS.slice(0, 2));
+  await database.executeScript(`${VERSION_1_ROWS}
+    INSERT INTO stars VALUES ('film', 1000);
+    INSERT INTO recordings VALUES
+      ('take', 'film', 3000, 'recordings/take.m4a', 900, 20, x'7f', '2027-01-03T12:00:00.000Z');`);
+
+  await prepareDatabase(database);
+
+  expect(await database.queryRows('SELECT timeMs FROM stars')).toEqual([{ timeMs: 1000 }]);
+  expect(await database.queryRows('SELECT timeMs, fileUri FROM recordings')).toEqual([
+    { timeMs: 3000, fileUri: 'recordings/take.m4a' },
+  ]);
+});
+
+test('an item from before version 3 is due for the seek check', async () => {
+  const { items } = await readLibrary(await openVersion1Database());
+
+  expect(items.film.seekAccuracy).toBe('unchecked');
+});

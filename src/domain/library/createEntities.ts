@@ -31,6 +31,7 @@ export function createItem(
     lastSentenceIndex: 0,
     sentenceCount: 0,
     hasWaveform: false,
+    seekAccuracy: 'unchecked',
     segStatus: 'none',
     segSource: 'auto',
     ...DEFAULT_DETECTION_SETTINGS,

@@ -26,7 +26,7 @@ function refreshItem(item: MediaItem, file: ScannedFile, folderId: string): Medi
   const hasNewContent = item.sizeBytes !== 0 && sizeBytes !== item.sizeBytes;
   return {
     ...item,
-    ...(hasNewContent && { durationMs: null, hasWaveform: false }),
+    ...(hasNewContent && { durationMs: null, hasWaveform: false, seekAccuracy: 'unchecked' }),
     folderId,
     fileUri: file.relativePath,
     sizeBytes,

@@ -7,6 +7,9 @@ import type {
 
 export type MediaType = 'audio' | 'video';
 
+/** Applies to MP3 files. `acknowledged` is inexact, and the Player has said so. */
+type SeekAccuracy = 'unchecked' | 'exact' | 'inexact' | 'acknowledged';
+
 export interface Folder {
   id: string;
   name: string;
@@ -45,6 +48,7 @@ export interface MediaItem {
   /** Stored with the item so that a Library row reads no sentence list. */
   sentenceCount: number;
   hasWaveform: boolean;
+  seekAccuracy: SeekAccuracy;
   segStatus: SegmentationStatus;
   segSource: SegmentationSource;
   sensitivity: number;

@@ -45,7 +45,7 @@ export async function scanFrames(
   let isLastSlice = false;
 
   while (!isLastSlice) {
-    await source.yieldControl();
+    if (sliceOffset > 0) await source.yieldControl();
     const bytes = await source.readBytes(sliceOffset, SLICE_BYTES + LOOKAHEAD_BYTES);
     // An MP4 or QuickTime file, such as an earlier rewrite, can contain MP3 frames.
     if (sliceOffset === 0 && hasSignature(bytes, 4, 'ftyp')) break;

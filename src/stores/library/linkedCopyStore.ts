@@ -31,7 +31,17 @@ function planLocalCopy(
   const root = item?.linked ? findLinkedRoot(folders, item.folderId) : null;
   if (root === null) return null;
   return {
-    items: [{ ...item, fileUri, sizeBytes, linked: false, available: true, downloaded: true }],
+    items: [
+      {
+        ...item,
+        fileUri,
+        sizeBytes,
+        linked: false,
+        available: true,
+        downloaded: true,
+        seekAccuracy: 'unchecked',
+      },
+    ],
     exclusions: [createItemExclusion(root.id, item)],
   };
 }

@@ -12,6 +12,7 @@ import type { BaseDependencies } from '../createBaseStores';
 import { describeRejection } from './describeProblems';
 import type { LibraryStore } from './libraryStore';
 import { probeMedia } from './probeMedia';
+import { createSeekPreparer } from './seekPreparer';
 
 export type MediaSource =
   { status: 'ready'; uri: string } | { status: 'unavailable' } | { status: 'unplayable' };
@@ -33,6 +34,7 @@ export function createMediaLocator(
 ): MediaLocator {
   const { audioAnalyzer, directoryAccess, fileStorage } = services;
   const { commitChange, updateItem } = library.getState();
+  const prepareSeeking = createSeekPreparer(services, library);
   const downloads: MediaLocator['downloads'] = createStore(() => ({
     downloadingItemIds: new Set<string>() as ReadonlySet<string>,
   }));
@@ -111,11 +113,14 @@ export function createMediaLocator(
         planFileFound(current, item.id, { mediaType, durationMs: item.durationMs ?? durationMs }),
       );
     }
+    void prepareSeeking(item, entry.uri);
     return { status: 'ready', uri: entry.uri };
   }
 
   async function locateLocalMedia(item: MediaItem): Promise<MediaSource> {
-    const uri = await fileStorage.resolveUri(item.fileUri);
+    // This can replace the file, so it must finish before a player or the analyzer gets a URI.
+    await prepareSeeking(item, await fileStorage.resolveUri(item.fileUri));
+    const uri = await fileStorage.resolveUri(library.getState().items[item.id].fileUri);
     const firstByte = await fileStorage.readBytes(uri, 0, 1);
     return firstByte.length === 1 ? { status: 'ready', uri } : UNAVAILABLE;
   }

@@ -2,8 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { findNextAvailableItem } from '../../domain/library/itemQueries';
-import type { MediaItem } from '../../domain/library/types';
-import { isItemFinished } from '../../domain/playback/selectors';
+import type { Library, MediaItem } from '../../domain/library/types';
+import { isItemFinished, isRunning } from '../../domain/playback/selectors';
 import type { Track } from '../../domain/playback/state';
 import type { MediaPlayer } from '../../services/mediaPlayer/MediaPlayer';
 import type { PlaybackController } from './playbackController';
@@ -126,6 +126,17 @@ export function createItemSession(
     }
   }
 
+  /** When the open linked item becomes a local copy, the player moves to that file. */
+  function reloadImportedCopy(items: Library['items'], previousItems: Library['items']): void {
+    const { itemId } = session.getState();
+    if (itemId === null || !previousItems[itemId]?.linked || items[itemId]?.linked !== false)
+      return;
+    const wasRunning = isRunning(controller.getState());
+    unloadItem(itemId, 'loading');
+    if (wasRunning) controller.dispatchEvent({ type: 'playRequested' });
+    void loadItem(itemId);
+  }
+
   function continueWithNextItem(): void {
     const state = controller.getState();
     const { phase } = state;
@@ -138,6 +149,7 @@ export function createItemSession(
 
   controller.addStateListener(continueWithNextItem);
   library.subscribe(followLibrary);
+  library.subscribe(({ items }, previous) => reloadImportedCopy(items, previous.items));
   segmentation.subscribe(followLibrary);
   return session;
 }

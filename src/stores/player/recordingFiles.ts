@@ -10,7 +10,7 @@ import { createTaskQueue } from '../../utils/taskQueue';
 import { deleteStoredFiles } from '../library/mediaFiles';
 import type { PlayerDependencies } from './PlayerDependencies';
 
-const RECORDING_DIRECTORY = 'recordings';
+export const RECORDING_DIRECTORY = 'recordings';
 
 export interface RecordingTarget {
   itemId: string;

@@ -114,8 +114,8 @@ test('a large import changes the library a bounded number of times', async () =>
   await app.importDirectory('Course', createNumberedFiles(500));
 
   expect(app.getItems()).toHaveLength(500);
-  // 100 batches, and the start of the first analysis.
-  expect(listener).toHaveBeenCalledTimes(101);
+  // 100 batches, and the start and the seek check of the first analysis.
+  expect(listener).toHaveBeenCalledTimes(102);
 }, 60_000);
 
 test('the grant of an imported directory is released when the sheet closes', async () => {
