@@ -6,7 +6,7 @@ import { Touchable } from '../../src/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADII } from '../../src/theme/metrics';
 import { createStyleHook } from '../../src/theme/theme';
 
-export interface MenuAction {
+interface MenuAction {
   label: string;
   isSelected?: boolean;
   onPress: () => unknown;
