@@ -1,7 +1,5 @@
 import { useSyncExternalStore } from 'react';
 
-import { findNextAvailableItem } from '../../domain/library/itemQueries';
-import type { MediaItem } from '../../domain/library/types';
 import type { Sentence } from '../../domain/segmentation/types';
 import { useAppStore, useStores } from '../../hooks/useStores';
 import type { PlaybackActions } from '../../stores/player/types';
@@ -18,13 +16,6 @@ export function useCurrentSentence(): Sentence | null {
 
 export function useIsSegmented(): boolean {
   return useAppStore('playback', (state) => state.sentences.length > 0);
-}
-
-export function useNextItem(): MediaItem | null {
-  const itemId = useAppStore('playback', (state) => state.itemId);
-  return useAppStore('library', ({ items }) =>
-    itemId === null ? null : findNextAvailableItem(items, itemId),
-  );
 }
 
 /** The position rounded down to a whole second, so that it renders once a second. */

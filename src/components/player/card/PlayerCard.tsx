@@ -5,7 +5,6 @@ import { useAppStore } from '../../../hooks/useStores';
 import type { OpenSheet } from '../sheets/PlayerSheet';
 import { useCurrentSentence } from '../usePlayback';
 import { CardDeck } from './CardDeck';
-import { FinishedContent } from './FinishedContent';
 import { LoadingContent } from './LoadingContent';
 import { SentenceContent } from './SentenceContent';
 import { UnsegmentedContent } from './UnsegmentedContent';
@@ -18,13 +17,11 @@ interface PlayerCardProps {
 /** The card deck with the content for the current playback state. */
 export function PlayerCard({ item, openSheet }: PlayerCardProps): ReactElement {
   const isLoading = useAppStore('playback', (state) => state.loadStatus === 'loading');
-  const isFinished = useAppStore('playback', (state) => state.phase.kind === 'finished');
   const sentence = useCurrentSentence();
   const hasVideo = item.mediaType === 'video';
 
   function renderContent(): ReactElement {
     if (isLoading) return <LoadingContent itemId={item.id} />;
-    if (isFinished) return <FinishedContent />;
     if (!sentence) return <UnsegmentedContent item={item} />;
     return <SentenceContent sentence={sentence} hasVideo={hasVideo} openSheet={openSheet} />;
   }

@@ -42,7 +42,13 @@ export function RecorderStatus(): ReactElement {
   return (
     <View style={styles.panel}>
       <Animated.View style={[styles.dot, dotStyle]} />
-      <AppText variant="value" color="recording" allowFontScaling={false} style={styles.time}>
+      <AppText
+        role="timer"
+        variant="value"
+        color="recording"
+        allowFontScaling={false}
+        style={styles.time}
+      >
         {formatTime(elapsedMs)}
       </AppText>
       <AppText

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { Sentence } from '../../../domain/segmentation/types';
 import { clamp } from '../../../utils/clamp';
+import { FinishedPrompt, FINISHED_PROMPT_HEIGHT } from '../FinishedPrompt';
 import { RevealTextButton } from '../RevealTextButton';
 import { ScrollingSentenceText } from '../ScrollingSentenceText';
 import { TOUCH_STYLES } from '../touchStyles';
@@ -35,9 +36,12 @@ export function SentenceBody({ sentence, size, artworkKind }: SentenceBodyProps)
     waveform: clamp(size.height * 0.3, 36, 78),
     recorder: RECORDER_HEIGHT,
     comparison: COMPARISON_HEIGHT,
+    finished: FINISHED_PROMPT_HEIGHT,
   };
   const textHeight = size.height - (artworkKind ? artworkHeights[artworkKind] + gap : 0);
   const hasText = !!text && textHeight >= MIN_TEXT_HEIGHT;
+  const isWaveformInTextSlot =
+    !text && artworkKind !== 'comparison' && textHeight >= artworkHeights.waveform;
 
   return (
     <View style={[{ gap }, TOUCH_STYLES.childrenOnly]}>
@@ -52,9 +56,10 @@ export function SentenceBody({ sentence, size, artworkKind }: SentenceBodyProps)
       {hasText && !isTextVisible && (
         <RevealTextButton maxHeight={textHeight} onPress={revealText} />
       )}
-      {artworkKind === 'waveform' && (
+      {(artworkKind === 'waveform' || isWaveformInTextSlot) && (
         <InlineWaveform range={sentence} height={artworkHeights.waveform} />
       )}
+      {artworkKind === 'finished' && <FinishedPrompt />}
       {artworkKind === 'recorder' && <RecorderStatus />}
       {artworkKind === 'comparison' && <Comparison sentence={sentence} />}
     </View>

@@ -13,6 +13,7 @@ import { formatTime } from '../../../utils/format';
 import { AppText, COMPACT_FONT_SCALE } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ProgressWaveform } from '../../ui/ProgressWaveform';
+import { FinishedPrompt } from '../FinishedPrompt';
 import { StatusChip } from '../StatusChip';
 import { useElapsedMs } from '../usePlayback';
 import { CardBody, CardFooter, CardHeader } from './CardSections';
@@ -60,6 +61,7 @@ export function UnsegmentedContent({ item }: { item: MediaItem }): ReactElement 
   const { t } = useTranslation();
   const retryAnalysis = useAppStore('analysis', (state) => state.retryAnalysis);
   const hasFailed = useAppStore('analysis', (state) => state.failedItemIds.has(item.id));
+  const isFinished = useAppStore('playback', (state) => state.phase.kind === 'finished');
   const pendingCause = hasFailed ? 'failed' : 'analyzing';
   const cause = item.segStatus === 'ready' ? 'noSpeech' : pendingCause;
 
@@ -67,23 +69,27 @@ export function UnsegmentedContent({ item }: { item: MediaItem }): ReactElement 
     <>
       <CardHeader label={t('player.unsegmented.label')} />
       <CardBody>
-        {({ height }) => (
-          <View style={styles.body}>
-            {height >= MIN_HEIGHT_WITH_ARTWORK && (
-              <TrackArtwork
-                waveformHeight={Math.min(MAX_WAVEFORM_HEIGHT, height - TIME_AND_REASON_HEIGHT)}
-              />
-            )}
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              isCentered
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            >
-              {t(`player.unsegmented.${cause}Reason`)}
-            </AppText>
-          </View>
-        )}
+        {({ height }) =>
+          isFinished ? (
+            <FinishedPrompt />
+          ) : (
+            <View style={styles.body}>
+              {height >= MIN_HEIGHT_WITH_ARTWORK && (
+                <TrackArtwork
+                  waveformHeight={Math.min(MAX_WAVEFORM_HEIGHT, height - TIME_AND_REASON_HEIGHT)}
+                />
+              )}
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                isCentered
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
+                {t(`player.unsegmented.${cause}Reason`)}
+              </AppText>
+            </View>
+          )
+        }
       </CardBody>
       <CardFooter>
         {cause === 'analyzing' && <AnalysisProgressChip itemId={item.id} />}

@@ -15,8 +15,7 @@ export function RecordButton(): ReactElement {
   );
   const isSentenceShown = useAppStore(
     'playback',
-    (state) =>
-      state.loadStatus === 'ready' && state.sentences.length > 0 && state.phase.kind !== 'finished',
+    (state) => state.loadStatus === 'ready' && state.sentences.length > 0,
   );
   const isRecording = activity.kind === 'recording';
   const startLabel = t(currentRecording ? 'player.recording.startAgain' : 'player.recording.start');

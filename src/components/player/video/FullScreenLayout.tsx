@@ -11,13 +11,13 @@ import type { MediaItem } from '../../../domain/library/types';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useServices } from '../../../hooks/useServices';
 import { useAppStore } from '../../../hooks/useStores';
-import { MOTION_DURATION_MS } from '../../../theme/metrics';
+import { MOTION_DURATION_MS, RADII } from '../../../theme/metrics';
 import { ColorSchemeContext } from '../../../theme/theme';
 import { AppText, COMPACT_FONT_SCALE } from '../../ui/AppText';
 import { IconButton } from '../../ui/IconButton';
 import { CountdownRing } from '../CountdownRing';
 import { FadingView } from '../FadingView';
-import { FinishedAction } from '../FinishedAction';
+import { FinishedPrompt } from '../FinishedPrompt';
 import { GestureFeedback } from '../gestures/GestureFeedback';
 import { GestureLayer } from '../gestures/GestureLayer';
 import type { PlayerGestures } from '../gestures/usePlayerGestures';
@@ -112,7 +112,11 @@ export function FullScreenLayout({
             </PlayerHeader>
           </FadingView>
           <View style={[styles.center, TOUCH_STYLES.childrenOnly]}>
-            {phase.kind === 'finished' && <FinishedAction />}
+            {phase.kind === 'finished' && (
+              <View style={styles.finishedPanel}>
+                <FinishedPrompt />
+              </View>
+            )}
             {phase.kind === 'countdown' && (
               <View style={styles.ring}>
                 <CountdownRing countdown={phase} size={RING_SIZE} />
@@ -121,7 +125,7 @@ export function FullScreenLayout({
             <GestureFeedback feedback={feedback} level={shownLevel} top={12} />
           </View>
           <Animated.View style={[TOUCH_STYLES.childrenOnly, subtitleStyle]}>
-            {sentence && phase.kind !== 'finished' && <SubtitleOverlay sentence={sentence} />}
+            {sentence && <SubtitleOverlay sentence={sentence} />}
           </Animated.View>
           <FadingView isVisible={areControlsVisible} onLayout={onControlsLayout}>
             <FullScreenControls openSheet={openSheet} />
@@ -136,6 +140,14 @@ const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: VIDEO_COLORS.letterbox },
   content: { flex: 1 },
   center: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  finishedPanel: {
+    minWidth: 260,
+    maxWidth: 360,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: RADII.sentenceCard,
+    backgroundColor: VIDEO_COLORS.scrim,
+  },
   ring: {
     padding: 6,
     borderRadius: RING_SIZE,

@@ -15,7 +15,7 @@ import { VIDEO_COLORS } from './videoColors';
 
 const ASPECT_RATIO = 16 / 9;
 const CARD_GAP = 12;
-const MIN_CARD_HEIGHTS = { waveform: 158, recorder: 200, comparison: 226 };
+const MIN_CARD_HEIGHTS = { waveform: 158, recorder: 200, finished: 226, comparison: 226 };
 
 interface InlineVideoProps {
   areControlsVisible: boolean;
