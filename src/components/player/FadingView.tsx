@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { MOTION_DURATION_MS } from '../../theme/metrics';
+import { AnimatedContainer } from './AnimatedContainer';
 import { TOUCH_STYLES } from './touchStyles';
 
 interface FadingViewProps extends ViewProps {
@@ -15,9 +16,9 @@ export function FadingView({ isVisible, style, ...viewProps }: FadingViewProps):
     opacity: withTiming(isVisible ? 1 : 0, { duration: MOTION_DURATION_MS }),
   }));
   return (
-    <Animated.View
+    <AnimatedContainer
       aria-hidden={!isVisible}
-      style={[style, isVisible ? TOUCH_STYLES.childrenOnly : TOUCH_STYLES.none, opacityStyle]}
+      style={[style, !isVisible && TOUCH_STYLES.none, opacityStyle]}
       {...viewProps}
     />
   );

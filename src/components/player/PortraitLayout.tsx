@@ -3,7 +3,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MediaItem } from '../../domain/library/types';
@@ -13,6 +13,7 @@ import { CONTENT_COLUMN, MOTION_DURATION_MS } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { useRootNavigation } from '../navigation/useRootNavigation';
 import { IconButton } from '../ui/IconButton';
+import { AnimatedContainer } from './AnimatedContainer';
 import { BackgroundGlow } from './BackgroundGlow';
 import { PlayerCard } from './card/PlayerCard';
 import { ControlPanel } from './controls/ControlPanel';
@@ -26,6 +27,9 @@ import type { OpenSheet } from './sheets/PlayerSheet';
 import { TOUCH_STYLES } from './touchStyles';
 import { useIsSegmented } from './usePlayback';
 import { InlineVideo } from './video/InlineVideo';
+
+/** Keeps the card from growing mostly empty on a tablet. */
+const MAX_COLUMN_HEIGHT = 920;
 
 interface PortraitLayoutProps {
   item: MediaItem;
@@ -87,7 +91,7 @@ export function PortraitLayout({
           </PlayerHeader>
           <PlayerNotice openSheet={openSheet} />
         </FadingView>
-        <Animated.View style={[styles.stage, TOUCH_STYLES.childrenOnly, stageStyle]}>
+        <AnimatedContainer style={[styles.stage, stageStyle]}>
           {hasVideo ? (
             <InlineVideo
               areControlsVisible={areControlsVisible}
@@ -103,7 +107,7 @@ export function PortraitLayout({
             level={shownLevel}
             top={hasVideo ? 12 : 2}
           />
-        </Animated.View>
+        </AnimatedContainer>
         <FadingView isVisible={areControlsVisible} onLayout={onPanelLayout}>
           <ControlPanel openSheet={openSheet} />
         </FadingView>
@@ -113,7 +117,12 @@ export function PortraitLayout({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
-  column: { ...CONTENT_COLUMN, flex: 1 },
+  screen: {
+    flex: 1,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.background,
+  },
+  column: { ...CONTENT_COLUMN, flex: 1, maxHeight: MAX_COLUMN_HEIGHT },
   stage: { flex: 1 },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -32,9 +32,15 @@ export function ScrollingSentenceText({
     maxFontSize,
     selectSentenceFontSize(text, { width, height: maxHeight, fontScale }),
   );
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [text]);
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       persistentScrollbar
       style={[styles.scrollView, { maxHeight }, !isScrollable && TOUCH_STYLES.none]}
     >
@@ -43,7 +49,11 @@ export function ScrollingSentenceText({
           text={text}
           isCentered={isCentered}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={{ fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) }}
+          style={{
+            fontSize,
+            letterSpacing: -0.35,
+            lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
+          }}
         />
       </GestureArea>
     </ScrollView>

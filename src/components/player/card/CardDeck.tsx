@@ -1,15 +1,17 @@
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
+import {
   interpolate,
   useAnimatedReaction,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 
 import { MOTION_DURATION_MS, RADII, SCREEN_PADDING } from '../../../theme/metrics';
 import { createStyleHook } from '../../../theme/theme';
+import { AnimatedContainer } from '../AnimatedContainer';
 import { useGestureHandlers } from '../gestures/GestureArea';
 import { CARD_EXIT_OFFSET } from '../gestures/usePlayerGestures';
 import { TOUCH_STYLES } from '../touchStyles';
@@ -17,6 +19,12 @@ import { TOUCH_STYLES } from '../touchStyles';
 /** How far each card of the stack shows above the one in front of it. */
 const STACK_STEP = 8;
 const MAX_ROTATION_DEG = 9;
+
+function startRise(progress: SharedValue<number>): void {
+  'worklet';
+  progress.set(0);
+  progress.set(withTiming(1, { duration: MOTION_DURATION_MS }));
+}
 
 interface CardDeckProps {
   /** When this changes, the card rises from the stack. */
@@ -31,23 +39,16 @@ export function CardDeck({ cardKey, hasStack, children }: CardDeckProps): ReactE
   const { dragOffset } = useGestureHandlers();
   const riseProgress = useSharedValue(1);
 
-  function startRise(): void {
-    'worklet';
-    riseProgress.set(0);
-    riseProgress.set(withTiming(1, { duration: MOTION_DURATION_MS }));
-  }
-
   // After a swipe the card first leaves the screen, and rises when it is put back.
   useAnimatedReaction(
     () => dragOffset.get(),
     (offset, previousOffset) => {
-      if (offset === 0 && Math.abs(previousOffset ?? 0) > CARD_EXIT_OFFSET / 2) startRise();
+      if (offset === 0 && Math.abs(previousOffset ?? 0) > CARD_EXIT_OFFSET / 2)
+        startRise(riseProgress);
     },
   );
   useLayoutEffect(() => {
-    if (dragOffset.get() !== 0) return;
-    riseProgress.set(0);
-    riseProgress.set(withTiming(1, { duration: MOTION_DURATION_MS }));
+    if (dragOffset.get() === 0) startRise(riseProgress);
   }, [cardKey, dragOffset, riseProgress]);
 
   const cardStyle = useAnimatedStyle(() => {
@@ -71,9 +72,9 @@ export function CardDeck({ cardKey, hasStack, children }: CardDeckProps): ReactE
           <View style={[styles.surface, styles.nearCard]} />
         </View>
       )}
-      <Animated.View style={[styles.surface, styles.card, TOUCH_STYLES.childrenOnly, cardStyle]}>
+      <AnimatedContainer style={[styles.surface, styles.card, cardStyle]}>
         {children}
-      </Animated.View>
+      </AnimatedContainer>
     </View>
   );
 }

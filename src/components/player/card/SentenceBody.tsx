@@ -46,12 +46,7 @@ export function SentenceBody({ sentence, size, artworkKind }: SentenceBodyProps)
   return (
     <View style={[{ gap }, TOUCH_STYLES.childrenOnly]}>
       {hasText && isTextVisible && (
-        <ScrollingSentenceText
-          key={sentence.startMs}
-          text={text}
-          width={size.width}
-          maxHeight={textHeight}
-        />
+        <ScrollingSentenceText text={text} width={size.width} maxHeight={textHeight} />
       )}
       {hasText && !isTextVisible && (
         <RevealTextButton maxHeight={textHeight} onPress={revealText} />

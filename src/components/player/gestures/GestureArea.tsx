@@ -1,4 +1,11 @@
-import { createContext, useContext, type ReactElement } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { withTiming, type SharedValue } from 'react-native-reanimated';
@@ -52,6 +59,16 @@ export function GestureArea({ isInScrollView, ...viewProps }: GestureAreaProps):
   const handlers = useGestureHandlers();
   // The worklets below capture only these, not the whole `handlers` object.
   const { dragOffset, isSwipeEnabled, finishSwipe } = handlers;
+  const [isHeld, setIsHeld] = useState(false);
+  const startFastForward = useEffectEvent(() => handlers.startFastForward());
+  const stopFastForward = useEffectEvent(() => handlers.stopFastForward());
+
+  // An area that is unmounted under the finger, as on rotation, reports no release.
+  useEffect(() => {
+    if (!isHeld) return undefined;
+    startFastForward();
+    return () => stopFastForward();
+  }, [isHeld]);
 
   const singleTap = Gesture.Tap()
     .runOnJS(true)
@@ -68,8 +85,8 @@ export function GestureArea({ isInScrollView, ...viewProps }: GestureAreaProps):
     .minDuration(LONG_PRESS_DURATION_MS)
     .maxDistance(width)
     .shouldCancelWhenOutside(false)
-    .onStart(() => handlers.startFastForward())
-    .onEnd(() => handlers.stopFastForward());
+    .onStart(() => setIsHeld(true))
+    .onEnd(() => setIsHeld(false));
   const verticalPan = Gesture.Pan()
     .runOnJS(true)
     .enabled(!isInScrollView)

@@ -64,6 +64,8 @@ export function GestureLayer(): ReactElement {
       onAccessibilityAction={({ nativeEvent }) =>
         actions.find(({ name }) => name === nativeEvent.actionName)?.perform()
       }
+      onAccessibilityTap={handlers.toggleControls}
+      onMagicTap={handlers.togglePlayback}
       style={StyleSheet.absoluteFill}
     />
   );

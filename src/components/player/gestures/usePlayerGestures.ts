@@ -32,14 +32,7 @@ export function usePlayerGestures(): PlayerGestures {
   const feedbackTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isSwipeEnabled = useAppStore('playback', (state) => state.effectiveMode !== 'continuous');
 
-  useEffect(
-    () => () => {
-      clearTimeout(feedbackTimerRef.current);
-      // A gesture that is unmounted under the finger reports no release.
-      playback.getState().stopFastForward();
-    },
-    [playback],
-  );
+  useEffect(() => () => clearTimeout(feedbackTimerRef.current), []);
 
   function showFeedback(kind: FeedbackKind): void {
     setFeedback(kind);

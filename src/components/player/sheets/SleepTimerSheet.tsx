@@ -1,3 +1,4 @@
+import { useCalendars } from 'expo-localization';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -38,6 +39,7 @@ export function SleepTimerSheet({ onClose }: { onClose: () => void }): ReactElem
     (state) => state,
   );
   const [customMinutes, setCustomMinutes] = useState(durationMinutes ?? DEFAULT_CUSTOM_MINUTES);
+  const [{ uses24hourClock }] = useCalendars();
   const formatMinutes = (minutes: number): string => t('player.sleepTimer.minutes', { minutes });
 
   return (
@@ -50,7 +52,10 @@ export function SleepTimerSheet({ onClose }: { onClose: () => void }): ReactElem
         <AppText color="textSecondary" isCentered>
           {endsAtMs === null
             ? t('player.sleepTimer.offDescription')
-            : t('player.sleepTimer.pausesAt', { time: new Date(endsAtMs) })}
+            : t('player.sleepTimer.pausesAt', {
+                time: new Date(endsAtMs),
+                hourCycle: uses24hourClock ? 'h23' : 'h12',
+              })}
         </AppText>
       </View>
       <ChoiceGrid

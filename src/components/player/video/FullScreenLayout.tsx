@@ -4,7 +4,7 @@ import Minimize from 'lucide-react-native/icons/minimize';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MediaItem } from '../../../domain/library/types';
@@ -15,6 +15,7 @@ import { MOTION_DURATION_MS, RADII } from '../../../theme/metrics';
 import { ColorSchemeContext } from '../../../theme/theme';
 import { AppText, COMPACT_FONT_SCALE } from '../../ui/AppText';
 import { IconButton } from '../../ui/IconButton';
+import { AnimatedContainer } from '../AnimatedContainer';
 import { CountdownRing } from '../CountdownRing';
 import { FadingView } from '../FadingView';
 import { FinishedPrompt } from '../FinishedPrompt';
@@ -124,9 +125,9 @@ export function FullScreenLayout({
             )}
             <GestureFeedback feedback={feedback} level={shownLevel} top={12} />
           </View>
-          <Animated.View style={[TOUCH_STYLES.childrenOnly, subtitleStyle]}>
+          <AnimatedContainer style={subtitleStyle}>
             {sentence && <SubtitleOverlay sentence={sentence} />}
-          </Animated.View>
+          </AnimatedContainer>
           <FadingView isVisible={areControlsVisible} onLayout={onControlsLayout}>
             <FullScreenControls openSheet={openSheet} />
           </FadingView>

@@ -11,7 +11,8 @@ import { VIDEO_COLORS } from './videoColors';
 
 const WIDTH_RATIO = 0.8;
 const HEIGHT_RATIO = 0.22;
-const MAX_FONT_SIZE = 26;
+/** At this size a subtitle line of the usual 42 characters stays on one line. */
+const FONT_SIZE_TO_WIDTH_RATIO = 1 / 32;
 
 /** The sentence's text over the full-screen picture. */
 export function SubtitleOverlay({ sentence }: { sentence: Sentence }): ReactElement | null {
@@ -30,11 +31,10 @@ export function SubtitleOverlay({ sentence }: { sentence: Sentence }): ReactElem
     >
       {isTextVisible ? (
         <ScrollingSentenceText
-          key={sentence.startMs}
           text={sentence.text}
           width={width * WIDTH_RATIO}
           maxHeight={height * HEIGHT_RATIO}
-          maxFontSize={MAX_FONT_SIZE}
+          maxFontSize={Math.round(width * FONT_SIZE_TO_WIDTH_RATIO)}
           isCentered
         />
       ) : (
