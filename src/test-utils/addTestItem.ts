@@ -54,6 +54,8 @@ export async function addTestItem(
           segStatus: 'ready',
           sentenceCount: sentences.length,
           hasWaveform: waveform !== null,
+          // Only subtitles give an item sentences before it has a waveform.
+          segSource: waveform === null ? 'subtitle' : 'auto',
         }),
         ...fields,
       }),
