@@ -12,6 +12,7 @@ import { useAppStore, useStores } from '../../hooks/useStores';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { useIsNarrow } from './useIsNarrow';
 import { useIsReadOnly } from './useIsReadOnly';
 import { useRestingCursor } from './useRestingCursor';
 
@@ -21,6 +22,7 @@ function BoundaryButtons({ durationMs }: { durationMs: number }): ReactElement {
   const sentences = useAppStore('segmentation', (state) => state.sentences);
   const hasWaveform = useAppStore('segmentation', (state) => state.waveform !== null);
   const boundaryMs = useAppStore('revisions', (state) => state.selectedBoundaryMs);
+  const isNarrow = useIsNarrow();
   const cursorMs = useRestingCursor();
   // During playback the button stays enabled instead of blinking at each boundary.
   const hasRoom = cursorMs === null || canAddBoundary(sentences, cursorMs, durationMs);
@@ -29,7 +31,7 @@ function BoundaryButtons({ durationMs }: { durationMs: number }): ReactElement {
     <>
       <Button
         label={t('editor.addBoundary')}
-        icon={Plus}
+        icon={isNarrow ? undefined : Plus}
         variant="secondary"
         size="small"
         isDisabled={!hasWaveform || boundaryMs !== null || !hasRoom}
@@ -38,7 +40,7 @@ function BoundaryButtons({ durationMs }: { durationMs: number }): ReactElement {
       />
       <Button
         label={t('editor.deleteBoundary')}
-        icon={Trash2}
+        icon={isNarrow ? undefined : Trash2}
         variant="danger"
         size="small"
         isDisabled={boundaryMs === null || !canDeleteBoundary(sentences, boundaryMs)}

@@ -11,6 +11,7 @@ import { selectPreviewSentences } from '../../stores/editor/detectionStore';
 import { useRootNavigation } from '../navigation/useRootNavigation';
 import { IconButton } from '../ui/IconButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { useIsNarrow } from './useIsNarrow';
 import { useIsReadOnly } from './useIsReadOnly';
 
 function useSummary(segSource: MediaItem['segSource']): string {
@@ -18,11 +19,16 @@ function useSummary(segSource: MediaItem['segSource']): string {
   const count = useAppStore('segmentation', (state) => state.sentences.length);
   const previewCount = useAppStore('detection', (state) => selectPreviewSentences(state)?.length);
   const isReadOnly = useIsReadOnly();
-  if (previewCount !== undefined) return t('editor.summary.preview', { count: previewCount });
+  const isNarrow = useIsNarrow();
+
+  if (previewCount !== undefined) {
+    const key = isNarrow ? 'editor.summary.previewShort' : 'editor.summary.preview';
+    return t(key, { count: previewCount });
+  }
   if (isReadOnly) return t('editor.summary.readOnly');
-  return count === 0
-    ? t('editor.summary.unsegmented')
-    : t(`editor.summary.${segSource}`, { count });
+  if (count === 0) return t('editor.summary.unsegmented');
+  if (segSource !== 'manual') return t('common.sentenceCount', { count });
+  return t(isNarrow ? 'editor.summary.editedShort' : 'editor.summary.edited', { count });
 }
 
 interface EditHeaderProps {
