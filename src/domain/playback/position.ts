@@ -1,6 +1,6 @@
 import { applyPositionJump } from './cursor';
 import type { Observation } from './events';
-import type { PlaybackState, Seek } from './state';
+import type { PlaybackState } from './state';
 
 const SETTLE_TIMEOUT_MS = 1000;
 const SETTLE_TOLERANCE_MS = 100;
@@ -14,13 +14,16 @@ export function completeSeek(state: PlaybackState, seekId: number): PlaybackStat
   return { ...state, seek: { ...seek, status: 'settling', deadlineMs } };
 }
 
-function isNearTarget(seek: Seek, reportedMs: number, expectedMs: number): boolean {
-  return (
-    // The origin of a short seek is near the target too.
-    reportedMs !== seek.originMs &&
-    reportedMs >= seek.targetMs - SETTLE_TOLERANCE_MS &&
-    reportedMs <= expectedMs + SETTLE_TOLERANCE_MS
-  );
+/** Whether `reportedMs` shows the result of the seek rather than a position from before it. */
+function isSeekResult(previous: PlaybackState, reportedMs: number, expectedMs: number): boolean {
+  const { originMs, targetMs } = previous.seek;
+  const isAtTarget = Math.abs(reportedMs - targetMs) < 1 && reportedMs !== originMs;
+  // A stale position can be near the target too, but it does not move.
+  const isMovingNearTarget =
+    reportedMs !== previous.player.reportedPositionMs &&
+    reportedMs >= targetMs - SETTLE_TOLERANCE_MS &&
+    reportedMs <= expectedMs + SETTLE_TOLERANCE_MS;
+  return isAtTarget || isMovingNearTarget;
 }
 
 /** Updates the time and the position. A stale position is replaced by the expected one. */
@@ -36,7 +39,7 @@ export function applyObservation(previous: PlaybackState, observation: Observati
   const playedMs = player.isPlaying ? (nowMs - previous.nowMs) * player.rate : 0;
   const expectedMs = previous.positionMs + playedMs;
   const canBeStale = seek.status === 'settling' && nowMs < seek.deadlineMs;
-  if (canBeStale && !isNearTarget(seek, reportedPositionMs, expectedMs)) {
+  if (canBeStale && !isSeekResult(previous, reportedPositionMs, expectedMs)) {
     return { ...state, positionMs: expectedMs };
   }
 

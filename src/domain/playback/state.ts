@@ -11,7 +11,7 @@ export interface Track {
   sensitivity: number;
 }
 
-export interface Seek {
+interface Seek {
   id: number;
   /** `requested`: the player must stay paused. `settling`: its position can still be stale. */
   status: 'requested' | 'settling' | 'settled';

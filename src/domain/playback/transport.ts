@@ -28,7 +28,9 @@ import type { PlaybackState } from './state';
 
 const UNSEGMENTED_SKIP_MS = 10_000;
 
-export function restartPlayback(state: PlaybackState): PlaybackState {
+export function restartPlayback(previous: PlaybackState): PlaybackState {
+  // An early end can be temporary, as with an external drive that was disconnected.
+  const state = { ...previous, playableDurationMs: previous.track.durationMs };
   const firstIndex = findAdjacentIndex(state, -1, 1);
   const startsAtSentence = (state.selection && !state.isFreePlayback) || isSkippingSilence(state);
   if (firstIndex !== null && startsAtSentence) return playSentence(state, firstIndex);

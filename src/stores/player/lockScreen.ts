@@ -51,6 +51,9 @@ export function connectLockScreen(
     hasRequestedPermission = true;
     const isGranted = await remoteControls.requestPermission().catch(() => false);
     playback.setState({ areNotificationsRefused: !isGranted });
+    // Android hid what was posted before the learner answered, so no value counts as shown.
+    if (isGranted && shownValues) shownValues = [];
+    updateNowPlaying();
   }
 
   function updateNowPlaying(): void {
@@ -72,14 +75,19 @@ export function connectLockScreen(
     remoteControls.showNowPlaying(getNowPlayingInfo(item));
   }
 
+  /** An item change is several state changes, and Android drops updates that come too fast. */
+  function scheduleUpdate(): void {
+    void Promise.resolve().then(updateNowPlaying);
+  }
+
   function handleStateChange(): void {
-    updateNowPlaying();
+    scheduleUpdate();
     // After the sound has started, so that the prompt cannot delay it.
     if (controller.getState().player.isPlaying && !hasRequestedPermission) void requestPermission();
   }
 
   remoteControls.addCommandListener((command) => actionsByCommand[command]());
   controller.addStateListener(handleStateChange);
-  playback.subscribe(updateNowPlaying);
-  library.subscribe(updateNowPlaying);
+  playback.subscribe(scheduleUpdate);
+  library.subscribe(scheduleUpdate);
 }

@@ -90,6 +90,21 @@ describe('the notification permission', () => {
     expect(services.remoteControls.requestPermission).toHaveBeenCalledTimes(1);
   });
 
+  test('shows the controls again once it is granted', async () => {
+    const { actions, clock, services } = await createPlaybackFixture();
+    const { requestPermission, showNowPlaying } = services.remoteControls;
+    requestPermission.mockReturnValue(
+      new Promise((resolve) => clock.startTimer(500, () => resolve(true))),
+    );
+    actions.startPlayback();
+    await flushPromises();
+    showNowPlaying.mockClear();
+
+    await clock.advanceTime(600);
+
+    expect(showNowPlaying).toHaveBeenCalledTimes(1);
+  });
+
   test('is reported when refused', async () => {
     const { actions, getState, services } = await createPlaybackFixture();
     services.remoteControls.requestPermission.mockResolvedValue(false);

@@ -88,6 +88,21 @@ describe('late and stale seeks', () => {
     },
   );
 
+  test('a stale position is not accepted when the expected one approaches it', async () => {
+    const { actions, clock, getPlayer } = await createPlayingFixture({
+      mode,
+      faults: { seekDelayMs: 400, stalePositionMs: 600 },
+      item: { sentences: createEvenSentences(3, 430) },
+    });
+    actions.replaySentence();
+    await clock.advanceTime(600);
+
+    actions.replaySentence();
+    await clock.advanceTime(2000);
+
+    expect(getPlayer().positionMs).toBe(430);
+  });
+
   test('a position that stays away from the target for 1 s is accepted', async () => {
     const { actions, clock, getPlayer, getState } = await createPlayingFixture({
       item: { sentences: createEvenSentences(6) },
@@ -249,6 +264,18 @@ describe('media that ends before the last endMs', () => {
     await clock.advanceTime(10_000);
 
     expect(getPlayer().heardSpans).toEqual(Array(3).fill({ startMs: 4000, endMs: 5700, rate: 1 }));
+  });
+
+  test('plays to its full length after a restart when the early end does not recur', async () => {
+    const { actions, clock, getPlayer, getState } = await createPlayingFixture({ mode });
+    await clock.advanceTime(1500);
+    getPlayer().pausePlayback();
+    await getPlayer().reportEvent({ type: 'ended' });
+
+    actions.startPlayback();
+    await clock.advanceTime(3000);
+
+    expect(getState().phase.kind).toBe('stoppedAtEnd');
   });
 
   test('does not wait for sentences past the real end', async () => {

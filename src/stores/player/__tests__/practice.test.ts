@@ -154,7 +154,7 @@ describe('hands-free options', () => {
 
   test('a matched countdown lasts at most 20 s', async () => {
     const { clock, getState } = await createPlayingFixture({
-      item: { sentences: createEvenSentences(2, 25_000), waveform: null },
+      item: { sentences: createEvenSentences(2, 25_000), waveform: null, segSource: 'subtitle' },
       matchSentenceLength: true,
     });
 
@@ -205,6 +205,7 @@ describe('hands-free options', () => {
           [9000, 10_000],
         ]),
         waveform: null,
+        segSource: 'subtitle',
       },
       skipSilence: true,
     });
