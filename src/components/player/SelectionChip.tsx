@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PracticeSelection } from '../../domain/playback/types';
-import { findSentenceIndex } from '../../domain/segmentation/sentenceSearch';
+import { findPassageIndices } from '../../domain/practice/selection';
 import { useAppStore } from '../../hooks/useStores';
 import { createStyleHook } from '../../theme/theme';
 import { AppText, COMPACT_FONT_SCALE } from '../ui/AppText';
@@ -21,6 +21,12 @@ export function SelectionChip({ selection }: { selection: PracticeSelection }): 
   const { clearSelection } = usePlaybackActions();
   const isStarred = selection.kind === 'starred';
 
+  function getLabel(): string {
+    if (selection.kind === 'starred') return t('player.selection.starred');
+    const { firstIndex, lastIndex } = findPassageIndices(sentences, selection.range);
+    return t('player.selection.passage', { first: firstIndex + 1, last: lastIndex + 1 });
+  }
+
   return (
     <Touchable
       aria-label={t(isStarred ? 'player.selection.stopStarred' : 'player.selection.stopPassage')}
@@ -30,12 +36,7 @@ export function SelectionChip({ selection }: { selection: PracticeSelection }): 
     >
       <Icon icon={isStarred ? Star : Repeat} size={13} color="onAccent" isFilled={isStarred} />
       <AppText variant="tabLabel" color="onAccent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-        {isStarred
-          ? t('player.selection.starred')
-          : t('player.selection.passage', {
-              first: findSentenceIndex(sentences, selection.range.startMs) + 1,
-              last: findSentenceIndex(sentences, selection.range.endMs - 1) + 1,
-            })}
+        {getLabel()}
       </AppText>
       <Icon icon={X} size={14} color="onAccent" />
     </Touchable>

@@ -4,6 +4,9 @@ import type { Sentence } from '../../domain/segmentation/types';
 import { useAppStore, useStores } from '../../hooks/useStores';
 import type { PlaybackActions } from '../../stores/player/types';
 
+/** A player can report a position slightly before the target of a seek. */
+const GAP_TOLERANCE_MS = 100;
+
 /** The actions never change, so this subscribes to nothing. */
 export function usePlaybackActions(): PlaybackActions {
   return useStores().playback.getState();
@@ -16,6 +19,15 @@ export function useCurrentSentence(): Sentence | null {
 
 export function useIsSegmented(): boolean {
   return useAppStore('playback', (state) => state.sentences.length > 0);
+}
+
+/** True while the gap before `sentence` is playing. */
+export function useIsPlayingGap(sentence: Sentence): boolean {
+  const { addPositionListener, getPosition } = usePlaybackActions();
+  return useSyncExternalStore(addPositionListener, () => {
+    const { positionMs, rate } = getPosition();
+    return rate > 0 && positionMs < sentence.startMs - GAP_TOLERANCE_MS;
+  });
 }
 
 /** The position rounded down to a whole second, so that it renders once a second. */

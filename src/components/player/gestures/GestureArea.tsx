@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { withTiming, type SharedValue } from 'react-native-reanimated';
+import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MOTION_DURATION_MS } from '../../../theme/metrics';
@@ -58,7 +58,13 @@ export function GestureArea({ isInScrollView, ...viewProps }: GestureAreaProps):
   const { width } = useWindowDimensions();
   const handlers = useGestureHandlers();
   // The worklets below capture only these, not the whole `handlers` object.
-  const { dragOffset, isSwipeEnabled, finishSwipe } = handlers;
+  const { dragOffset, isSwipeEnabled, finishSwipe, adjustLevel } = handlers;
+  // A pan's own translation starts at its activation, which can be most of a quick swipe later.
+  const startX = useSharedValue(0);
+  const levelDrag = useSharedValue<{ kind: LevelKind; lastY: number }>({
+    kind: 'volume',
+    lastY: 0,
+  });
   const [isHeld, setIsHeld] = useState(false);
   const startFastForward = useEffectEvent(() => handlers.startFastForward());
   const stopFastForward = useEffectEvent(() => handlers.stopFastForward());
@@ -88,21 +94,25 @@ export function GestureArea({ isInScrollView, ...viewProps }: GestureAreaProps):
     .onStart(() => setIsHeld(true))
     .onEnd(() => setIsHeld(false));
   const verticalPan = Gesture.Pan()
-    .runOnJS(true)
     .enabled(!isInScrollView)
     .activeOffsetY(PAN_OFFSETS)
-    .onChange(({ absoluteX, translationX, changeY }) => {
-      const kind = absoluteX - translationX < width / 2 ? 'brightness' : 'volume';
-      handlers.adjustLevel(kind, -changeY / LEVEL_DRAG_DISTANCE);
+    .onBegin(({ absoluteX, absoluteY }) => {
+      levelDrag.set({ kind: absoluteX < width / 2 ? 'brightness' : 'volume', lastY: absoluteY });
+    })
+    .onUpdate(({ absoluteY }) => {
+      const { kind, lastY } = levelDrag.get();
+      levelDrag.set({ kind, lastY: absoluteY });
+      scheduleOnRN(adjustLevel, kind, (lastY - absoluteY) / LEVEL_DRAG_DISTANCE);
     });
   const horizontalPan = Gesture.Pan()
     .activeOffsetX(PAN_OFFSETS)
     .hitSlop(isInScrollView ? 0 : { horizontal: -SYSTEM_EDGE_WIDTH })
+    .onBegin(({ absoluteX }) => startX.set(absoluteX))
     .onUpdate(({ translationX }) => {
       dragOffset.set(translationX * (isSwipeEnabled ? 1 : BLOCKED_DRAG_RATIO));
     })
-    .onEnd(({ translationX, velocityX }, isCompleted) => {
-      const direction = isCompleted ? getSwipeDirection(translationX, velocityX) : null;
+    .onEnd(({ absoluteX, velocityX }, isCompleted) => {
+      const direction = isCompleted ? getSwipeDirection(absoluteX - startX.get(), velocityX) : null;
       if (direction) scheduleOnRN(finishSwipe, direction);
       else dragOffset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
     });

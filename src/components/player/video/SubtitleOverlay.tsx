@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE, RADII } from '../../../theme/metrics';
 import { RevealTextButton } from '../RevealTextButton';
 import { ScrollingSentenceText } from '../ScrollingSentenceText';
 import { TOUCH_STYLES } from '../touchStyles';
+import { useIsPlayingGap } from '../usePlayback';
 import { useSentenceReveal } from '../useSentenceReveal';
 import { VIDEO_COLORS } from './videoColors';
 
@@ -18,7 +19,9 @@ const FONT_SIZE_TO_WIDTH_RATIO = 1 / 32;
 export function SubtitleOverlay({ sentence }: { sentence: Sentence }): ReactElement | null {
   const { width, height } = useWindowDimensions();
   const { isTextVisible, revealText } = useSentenceReveal(sentence);
-  if (!sentence.text) return null;
+  // In a gap the current sentence is the coming one, which nobody in the film has said yet.
+  const isPlayingGap = useIsPlayingGap(sentence);
+  if (!sentence.text || isPlayingGap) return null;
 
   return (
     <View
