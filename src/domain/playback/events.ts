@@ -4,7 +4,7 @@ import type { Track } from './state';
 import type { PracticeSelection } from './types';
 
 /** Events that apply with or without a loaded item. */
-export type SessionEvent =
+type SessionEvent =
   | { type: 'itemUnloaded' }
   | { type: 'itemLoaded'; track: Track; positionMs: number }
   | { type: 'playRequested' }
