@@ -8,13 +8,13 @@ import type { MediaPlayer } from './MediaPlayer';
 
 function createConfiguredPlayer(uri: string): VideoPlayer {
   const player = createVideoPlayer({ uri });
+  // Without this flag, each pause and `staysActiveInBackground` make the iOS session mix with other
+  // apps, which removes Now Playing, so it is set first. Android has `RemoteControls`' notification.
+  player.showNowPlayingNotification = Platform.OS === 'ios';
   // The default is false on Android.
   player.preservesPitch = true;
   player.staysActiveInBackground = true;
   player.audioMixingMode = getAudioMixingMode();
-  // Without this flag, iOS mixes with other apps at each pause and removes Now Playing. On Android
-  // the notification comes from `RemoteControls`.
-  player.showNowPlayingNotification = Platform.OS === 'ios';
   // iOS reports a wait for the buffer as a pause, and a local file needs none.
   player.bufferOptions = { waitsToMinimizeStalling: false };
   // `Display` owns the idle timer, which also has to stay off during sentence stops.

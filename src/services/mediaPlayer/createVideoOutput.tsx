@@ -1,6 +1,6 @@
 import { VideoView, type VideoPlayer } from 'expo-video';
 import type { ComponentType, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AppState, Platform, StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import type { VideoSurfaceProps } from './MediaPlayer';
@@ -13,11 +13,24 @@ export interface VideoOutput {
   VideoSurface: ComponentType<VideoSurfaceProps>;
 }
 
+interface VideoOutputState {
+  player: VideoPlayer | null;
+  /**
+   * iOS pauses a background player that has a view. expo-video lifts that rule only for the players
+   * that exist when the app enters the background, so a later player gets its view in the foreground.
+   */
+  isViewDeferred: boolean;
+}
+
 export function createVideoOutput(): VideoOutput {
-  const store = createStore<{ player: VideoPlayer | null }>(() => ({ player: null }));
+  const store = createStore<VideoOutputState>(() => ({ player: null, isViewDeferred: false }));
+
+  AppState.addEventListener('change', (status) => {
+    if (status === 'active') store.setState({ isViewDeferred: false });
+  });
 
   function VideoSurface({ style }: VideoSurfaceProps): ReactElement {
-    const player = useStore(store, (state) => state.player);
+    const player = useStore(store, (state) => (state.isViewDeferred ? null : state.player));
     return (
       <View style={[style, styles.surface]}>
         {player && (
@@ -37,7 +50,10 @@ export function createVideoOutput(): VideoOutput {
   }
 
   return {
-    attachPlayer: (player) => store.setState({ player }),
+    attachPlayer(player) {
+      const isViewDeferred = Platform.OS === 'ios' && AppState.currentState === 'background';
+      store.setState({ player, isViewDeferred });
+    },
     detachPlayer(player) {
       if (store.getState().player === player) store.setState({ player: null });
     },

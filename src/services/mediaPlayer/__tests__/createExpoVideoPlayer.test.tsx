@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { createVideoPlayer } from 'expo-video';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { createNativeEmitter } from '../../../test-utils/createNativeEmitter';
 import { createExpoMediaPlayerProvider } from '../createExpoMediaPlayerProvider';
@@ -8,6 +8,7 @@ import { createExpoMediaPlayerProvider } from '../createExpoMediaPlayerProvider'
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
 
+beforeEach(() => Object.assign(AppState, { currentState: 'active' }));
 afterEach(() => jest.restoreAllMocks());
 
 function createLoadingFixture(provider = createExpoMediaPlayerProvider()) {
@@ -53,6 +54,15 @@ test.each([
   const { nativePlayer } = await createLoadedFixture();
 
   expect(nativePlayer).toMatchObject(expectedOptions);
+});
+
+test('Now Playing is requested before background playback, which would otherwise mix', async () => {
+  const { nativePlayer } = await createLoadedFixture();
+
+  const assignedNames = Object.keys(nativePlayer);
+  expect(assignedNames.slice(0, assignedNames.indexOf('staysActiveInBackground'))).toContain(
+    'showNowPlayingNotification',
+  );
 });
 
 test('loading rejects with the native error', async () => {
@@ -162,6 +172,26 @@ test('a surface mounted before the load shows the player', async () => {
   render(<provider.VideoSurface />);
 
   const { nativePlayer } = await act(() => createLoadedFixture(provider));
+
+  expect(getDisplayedPlayer()).toBe(nativePlayer);
+});
+
+test('on iOS a player loaded in the background gets no view', async () => {
+  AppState.currentState = 'background';
+  const { provider } = await createLoadedFixture();
+
+  render(<provider.VideoSurface />);
+
+  expect(getDisplayedPlayer()).toBeUndefined();
+});
+
+test('on iOS a player loaded in the background gets its view in the foreground', async () => {
+  AppState.currentState = 'background';
+  const { provider, nativePlayer } = await createLoadedFixture();
+  render(<provider.VideoSurface />);
+  const [, handleAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+
+  act(() => handleAppState('active'));
 
   expect(getDisplayedPlayer()).toBe(nativePlayer);
 });
