@@ -22,6 +22,7 @@ import type { Services } from './Services';
 
 /** The phone's services. Call it once, from an entry point. */
 export function createNativeServices(): Services {
+  const clock = createNativeClock();
   return {
     appLifecycle: createAppLifecycle(),
     audioAnalyzer: createNativeAudioAnalyzer(),
@@ -29,7 +30,7 @@ export function createNativeServices(): Services {
     audioRecorder: createExpoAudioRecorder(),
     billing: createStoreBilling(),
     brightness: createNativeBrightness(),
-    clock: createNativeClock(),
+    clock,
     directoryAccess: createNativeDirectoryAccess(),
     display: createNativeDisplay(),
     filePicker: createDocumentFilePicker(),
@@ -38,7 +39,7 @@ export function createNativeServices(): Services {
     incomingFiles: createNativeIncomingFiles(),
     keyValueStore: AsyncStorage,
     mediaPlayerProvider: createExpoMediaPlayerProvider(),
-    remoteControls: createNativeRemoteControls(),
+    remoteControls: createNativeRemoteControls(clock),
     createId: randomUUID,
     openDatabase: openSqliteDatabase,
     openSystemSettings() {
