@@ -1,10 +1,11 @@
+import { clamp } from '../../utils/clamp';
 import { findSentenceIndex } from '../segmentation/sentenceSearch';
 import type { TimeRange } from '../segmentation/types';
 
 // A boundary is the start or end of a sentence, and its time identifies it. Sentences that touch
 // share one boundary; a gap between two sentences has one on each side.
 
-export const SNAP_DISTANCE_MS = 150;
+const SNAP_DISTANCE_MS = 150;
 export const MIN_SENTENCE_MS = 100;
 
 /** The times to which a boundary can move. Both ends are inclusive. */
@@ -72,4 +73,16 @@ export function getBoundaryLimits(
   const maximumMs =
     next?.startMs === boundaryMs ? next.endMs - MIN_SENTENCE_MS : (next?.startMs ?? durationMs);
   return { minimumMs: Math.min(minimumMs, boundaryMs), maximumMs: Math.max(maximumMs, boundaryMs) };
+}
+
+/** Returns the time nearest to `targetMs` to which the boundary at `boundaryMs` can move. */
+export function clampBoundaryMove(
+  sentences: readonly TimeRange[],
+  boundaryMs: number,
+  targetMs: number,
+  durationMs: number,
+): number {
+  if (!isBoundary(sentences, boundaryMs)) return boundaryMs;
+  const { minimumMs, maximumMs } = getBoundaryLimits(sentences, boundaryMs, durationMs);
+  return clamp(targetMs, minimumMs, maximumMs);
 }

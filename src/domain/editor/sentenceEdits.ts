@@ -1,9 +1,8 @@
-import { clamp } from '../../utils/clamp';
 import { findSentenceIndex } from '../segmentation/sentenceSearch';
 import type { Sentence } from '../segmentation/types';
 import {
+  clampBoundaryMove,
   findIndexAfterBoundary,
-  getBoundaryLimits,
   isBoundary,
   MIN_SENTENCE_MS,
 } from './boundaries';
@@ -79,9 +78,7 @@ export function moveBoundary(
   targetMs: number,
   durationMs: number,
 ): Sentence[] {
-  if (!isBoundary(sentences, boundaryMs)) return sentences;
-  const { minimumMs, maximumMs } = getBoundaryLimits(sentences, boundaryMs, durationMs);
-  const movedMs = clamp(targetMs, minimumMs, maximumMs);
+  const movedMs = clampBoundaryMove(sentences, boundaryMs, targetMs, durationMs);
   if (movedMs === boundaryMs) return sentences;
   return sentences.map((sentence) => {
     if (sentence.startMs === boundaryMs) return { ...sentence, startMs: movedMs };

@@ -2,10 +2,9 @@ import { t } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
+  clampBoundaryMove,
   findNextBoundary,
   findSnapBoundary,
-  getBoundaryLimits,
-  isBoundary,
 } from '../../domain/editor/boundaries';
 import * as edits from '../../domain/editor/sentenceEdits';
 import { shiftSentences } from '../../domain/editor/shiftSentences';
@@ -131,9 +130,8 @@ export function createEditorStore(
       const durationMs = getDurationMs();
       await saveRevision(segmentation.getState().itemId, (current) => {
         const boundaryMs = current.selectedBoundaryMs;
-        if (boundaryMs === null || !isBoundary(current.sentences, boundaryMs)) return null;
-        const limits = getBoundaryLimits(current.sentences, boundaryMs, durationMs);
-        const movedMs = clamp(targetMs, limits.minimumMs, limits.maximumMs);
+        if (boundaryMs === null) return null;
+        const movedMs = clampBoundaryMove(current.sentences, boundaryMs, targetMs, durationMs);
         if (movedMs === boundaryMs) return null;
         const sentences = edits.moveBoundary(current.sentences, boundaryMs, movedMs, durationMs);
         return { sentences, segSource: 'manual', selectedBoundaryMs: movedMs };

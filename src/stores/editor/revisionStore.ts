@@ -16,7 +16,7 @@ import { detectItemSentences } from './detectItemSentences';
 import type { EditorDependencies } from './editorDependencies';
 
 /** Everything that one change can alter and one undo restores. */
-export interface Revision extends Pick<
+interface Revision extends Pick<
   MediaItem,
   'segStatus' | 'segSource' | 'sensitivity' | 'minPauseMs'
 > {

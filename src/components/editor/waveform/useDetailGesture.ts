@@ -23,7 +23,6 @@ export function useDetailGesture(
   const pinchOrigin = useSharedValue<PinchOrigin | null>(null);
 
   const pan = Gesture.Pan()
-    .withTestId('waveform-pan')
     .maxPointers(1)
     .activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD])
     .onBegin(() => cancelAnimation(startMs))
