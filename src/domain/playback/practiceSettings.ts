@@ -4,7 +4,7 @@ export const PLAYBACK_MODES = ['continuous', 'pauseAtEnd', 'interval', 'loop'] a
 export type PlaybackMode = (typeof PLAYBACK_MODES)[number];
 
 export const TEXT_VISIBILITIES = ['always', 'afterListening', 'hidden'] as const;
-export type TextVisibility = (typeof TEXT_VISIBILITIES)[number];
+type TextVisibility = (typeof TEXT_VISIBILITIES)[number];
 
 export interface PracticeSettings {
   mode: PlaybackMode;
