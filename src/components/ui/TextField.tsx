@@ -1,10 +1,10 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, useState, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { RADII } from '../../theme/metrics';
 import { ColorSchemeContext, createStyleHook, useColors } from '../../theme/theme';
 import { AppText } from './AppText';
+import { SheetTextInput } from './SheetTextInput';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -27,7 +27,7 @@ export function TextField({
   const colors = useColors();
   const colorScheme = useContext(ColorSchemeContext);
   const [isFocused, setIsFocused] = useState(false);
-  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+  const Input = isInSheet ? SheetTextInput : TextInput;
 
   return (
     <View style={styles.field}>
