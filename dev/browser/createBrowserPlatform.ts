@@ -47,7 +47,18 @@ function disablePageGestures(): void {
   document.documentElement.style.overscrollBehavior = 'none';
 }
 
+/** The Expo players drop the promise of `play`, which rejects when a pause follows at once. */
+function ignoreInterruptedPlay(): void {
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function playMedia() {
+    return play.call(this).catch((error: Error) => {
+      if (error.name !== 'AbortError') throw error;
+    });
+  };
+}
+
 export function createBrowserPlatform(): DevPlatform {
+  ignoreInterruptedPlay();
   disablePageGestures();
   return {
     launchOptions: readLaunchOptions(),
