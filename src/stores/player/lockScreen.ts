@@ -69,7 +69,17 @@ export function connectLockScreen(
     // The system extrapolates the position, so only a seek or a new rate needs an update.
     const { rate } = actions.getPosition();
     const { id: seekId } = controller.getState().seek;
-    const values = [itemId, item.title, isRunning, sentenceIndex, sentences.length, rate, seekId];
+    // `loadStatus` counts because expo-video on iOS replaces the title when it has loaded.
+    const values = [
+      itemId,
+      loadStatus,
+      item.title,
+      isRunning,
+      sentenceIndex,
+      sentences.length,
+      rate,
+      seekId,
+    ];
     if (shallow(values, shownValues)) return;
     shownValues = values;
     remoteControls.showNowPlaying(getNowPlayingInfo(item));

@@ -34,6 +34,20 @@ describe('the controls', () => {
     expect(services.remoteControls.nowPlaying).toMatchObject({ isPlaying: true, rate: 0 });
   });
 
+  test('are shown again when another item has loaded', async () => {
+    const fixture = await createPlayingFixture();
+    const { id } = await addTestItem(fixture, { sentences: [] });
+    const loadStatuses = [];
+    fixture.services.remoteControls.showNowPlaying.mockImplementation(() =>
+      loadStatuses.push(fixture.getState().loadStatus),
+    );
+
+    await fixture.actions.openItem(id);
+    await flushPromises();
+
+    expect(loadStatuses.at(-1)).toBe('ready');
+  });
+
   test('are not updated by a poll', async () => {
     const { clock, services } = await createPlayingFixture();
     services.remoteControls.showNowPlaying.mockClear();
