@@ -17,11 +17,20 @@ interface FolderExpansionState {
 
 export type FolderExpansionStore = StoreApi<FolderExpansionState>;
 
-/** The local folders around the lesson played last, or else the first local folder. */
+/** A library with at most this many folders and items starts with every local folder expanded. */
+export const SMALL_LIBRARY_ROW_COUNT = 24;
+
+/** Ends with the folders around the lesson played last, or else with the first local folder. */
 function listInitialFolderIds({ folders, items }: Library): string[] {
   const folderId =
     findContinueItem(items)?.folderId ?? listMoveDestinations(folders).at(0)?.folder.id ?? null;
-  return listFolderPath(folders, folderId)
+  const currentPath = listFolderPath(folders, folderId);
+  const rowCount = Object.keys(folders).length + Object.keys(items).length;
+  const otherFolders =
+    rowCount <= SMALL_LIBRARY_ROW_COUNT
+      ? Object.values(folders).filter((folder) => !currentPath.includes(folder))
+      : [];
+  return [...otherFolders, ...currentPath]
     .filter((folder) => folder.kind === 'local')
     .map((folder) => folder.id);
 }

@@ -1,6 +1,7 @@
 import { readLibrary } from '../../../database/libraryRepository';
 import { createLibraryFixture } from '../../../test-utils/createLibraryFixture';
 import { createTestLibrary } from '../../../test-utils/createTestLibrary';
+import { SMALL_LIBRARY_ROW_COUNT } from '../folderExpansionStore';
 
 async function listLaunchStatements(itemCount, folderCount) {
   const { services, stores } = await createLibraryFixture();
@@ -45,9 +46,20 @@ test('overlapping updates of one item are both saved', async () => {
   });
 });
 
-test('the launch expands the folders around the lesson played last', async () => {
+test('the launch expands every folder of a small library', async () => {
   const app = await createLibraryFixture();
   await app.importDirectory('French', { 'a.mp3': {} });
+  await app.importDirectory('German', { 'Unit/b.mp3': {} });
+
+  const { stores } = await createLibraryFixture(app.services);
+
+  expect(stores.folderExpansion.getState().expandedFolderIds.size).toBe(3);
+});
+
+test('in a large library the launch expands the folders around the lesson played last', async () => {
+  const app = await createLibraryFixture();
+  const files = Array.from({ length: SMALL_LIBRARY_ROW_COUNT }, (_, index) => [`${index}.mp3`, {}]);
+  await app.importDirectory('French', Object.fromEntries(files));
   await app.importDirectory('German', { 'Unit/b.mp3': {} });
   await app.stores.library
     .getState()
