@@ -65,9 +65,15 @@ export async function setSlider(page: Page, name: string, fraction: number): Pro
   await tap(page, await getPoint(getSlider(page, name), { x: fraction }));
 }
 
-export async function openShiftSheet(page: Page): Promise<void> {
+/** Tapping a sheet that is still off screen would scroll the page to it. */
+export async function tapInSheet(target: Locator): Promise<void> {
+  await expect(target).toBeInViewport({ ratio: 1 });
+  await target.tap();
+}
+
+export async function openShiftCard(page: Page): Promise<void> {
   await getButton(page, 'More actions').tap();
-  await getButton(page, 'Shift all timings').tap();
+  await tapInSheet(getButton(page, 'Shift all timings'));
 }
 
 /** Reads a window label such as "1:32" or "1:02:10" in seconds. */

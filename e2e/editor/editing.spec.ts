@@ -10,10 +10,11 @@ import {
   getSlider,
   getWaveform,
   openEditScreen,
-  openShiftSheet,
+  openShiftCard,
   readSentences,
   selectFirstBoundary,
   setSlider,
+  tapInSheet,
   tapWaveform,
 } from './editScreen';
 import { importLesson } from './generatedLessons';
@@ -104,6 +105,7 @@ test.describe('a lesson with subtitles', () => {
 
   async function typeText(page, text) {
     await getButton(page, 'Edit the text of sentence 1').tap();
+    await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 });
     await page.getByRole('textbox', { name: 'Text' }).fill(text);
   }
 
@@ -113,6 +115,7 @@ test.describe('a lesson with subtitles', () => {
     await getButton(page, 'Save').tap();
 
     await expect(getRow(page, 1)).toContainText('Bonsoir !');
+    await expect(page.getByRole('dialog')).toBeHidden();
   });
 
   test('dismissing the sheet asks before it loses typed text', async ({ page }) => {
@@ -137,7 +140,7 @@ test.describe('a lesson with subtitles', () => {
 
   test('a shift moves every sentence', async ({ page }) => {
     const expectedStarts = (await readSentences(page)).map(({ startMs }) => startMs + 100);
-    await openShiftSheet(page);
+    await openShiftCard(page);
 
     await getButton(page, '0.1 s later').tap();
     await getButton(page, 'Shift timings').tap();
@@ -172,7 +175,7 @@ test('after the trial, Edit stays viewable behind the Paywall', async ({ page, o
   await advanceClock(page, 8 * DAY_MS);
   await openEditScreen(page, SAMPLES.cafe.title);
 
-  await getButton(page, 'Not now').tap();
+  await tapInSheet(getButton(page, 'Not now'));
 
   await expect(getRow(page, 1)).toContainText(SAMPLES.cafe.sentenceTexts[0]);
   await expect(getButton(page, 'Unlock editing')).toBeVisible();

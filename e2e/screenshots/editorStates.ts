@@ -4,9 +4,10 @@ import {
   getButton,
   getWaveform,
   openEditScreen,
-  openShiftSheet,
+  openShiftCard,
   selectFirstBoundary,
   setSlider,
+  tapInSheet,
 } from '../editor/editScreen';
 import { importLesson } from '../editor/generatedLessons';
 import { BROKEN_SRT } from '../editor/subtitleFiles';
@@ -100,7 +101,7 @@ export const editorStates: ScreenState[] = [
     async reachState(page) {
       await advanceClock(page, 8 * DAY_MS);
       await openMarketLesson(page);
-      await getButton(page, 'Not now').tap();
+      await tapInSheet(getButton(page, 'Not now'));
     },
   },
   {
@@ -114,7 +115,7 @@ export const editorStates: ScreenState[] = [
     name: 'edit-shift',
     async reachState(page) {
       await openMarketLesson(page);
-      await openShiftSheet(page);
+      await openShiftCard(page);
       await getButton(page, '1 s earlier').tap();
     },
   },

@@ -71,7 +71,7 @@ export function AnalysisPanel({ itemId }: { itemId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 10, padding: 12 },
+  panel: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 10, padding: 10 },
   progressRow: { width: 220, flexDirection: 'row', alignItems: 'center', gap: 10 },
   progressBar: { flex: 1 },
   retryButton: { minWidth: 132 },

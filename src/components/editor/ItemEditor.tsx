@@ -14,17 +14,14 @@ import { EditHeader } from './EditHeader';
 import { EditMenuSheet } from './EditMenuSheet';
 import { SentenceListCard } from './SentenceListCard';
 import { SentenceTextSheet } from './SentenceTextSheet';
-import { ShiftSheet } from './ShiftSheet';
+import { ShiftCard } from './ShiftCard';
 import { WaveformCard } from './WaveformCard';
 
 const WAVEFORM_HEIGHT_FRACTION = 0.245;
 const MIN_WAVEFORM_HEIGHT = 160;
 const MAX_WAVEFORM_HEIGHT = 280;
 
-type OpenSheet =
-  | { kind: 'menu' }
-  | { kind: 'shift'; offsetMs: number }
-  | { kind: 'text'; sentence: Sentence; index: number };
+type OpenSheet = { kind: 'menu' } | { kind: 'text'; sentence: Sentence; index: number };
 
 /** The content of Edit for one item. It scrolls as a whole only when large text needs the room. */
 export function ItemEditor({ itemId }: { itemId: string }): ReactElement {
@@ -45,27 +42,24 @@ export function ItemEditor({ itemId }: { itemId: string }): ReactElement {
   );
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
-
+  const [shiftOffsetMs, setShiftOffsetMs] = useState<number | null>(null);
   const shift = useMemo(
-    () => (sheet?.kind === 'shift' ? shiftSentences(sentences, sheet.offsetMs, durationMs) : null),
-    [sheet, sentences, durationMs],
+    () => (shiftOffsetMs === null ? null : shiftSentences(sentences, shiftOffsetMs, durationMs)),
+    [shiftOffsetMs, sentences, durationMs],
   );
 
-  /** Asks for access before the learner has prepared a change that could not be saved. */
-  const openEditingSheet = useCallback(
-    async (editingSheet: OpenSheet) => {
+  // Both ask for access before the learner prepares a change that could not be saved.
+  async function openShiftCard(): Promise<void> {
+    if (await paywall.getState().requestFullAccess('editing')) setShiftOffsetMs(0);
+  }
+  const openTextSheet = useCallback(
+    async (index: number) => {
+      const sentence = segmentation.getState().sentences[index];
       if (!(await paywall.getState().requestFullAccess('editing'))) return;
       playback.getState().pausePlayback();
-      setSheet(editingSheet);
+      setSheet({ kind: 'text', sentence, index });
     },
-    [paywall, playback],
-  );
-  const openTextSheet = useCallback(
-    (index: number) => {
-      const sentence = segmentation.getState().sentences[index];
-      void openEditingSheet({ kind: 'text', sentence, index });
-    },
-    [openEditingSheet, segmentation],
+    [paywall, playback, segmentation],
   );
 
   return (
@@ -89,21 +83,22 @@ export function ItemEditor({ itemId }: { itemId: string }): ReactElement {
           )}
         />
         <BoundaryToolbar durationMs={durationMs} />
-        <DetectionCard savedSettings={savedSettings} />
+        {shift === null ? (
+          <DetectionCard savedSettings={savedSettings} />
+        ) : (
+          <ShiftCard
+            offsetMs={shiftOffsetMs ?? 0}
+            shift={shift}
+            onChangeOffset={setShiftOffsetMs}
+            onClose={() => setShiftOffsetMs(null)}
+          />
+        )}
         <SentenceListCard itemId={itemId} onEditText={openTextSheet} />
       </ScrollView>
       {sheet?.kind === 'menu' && (
         <EditMenuSheet
           title={title}
-          onOpenShift={() => void openEditingSheet({ kind: 'shift', offsetMs: 0 })}
-          onClose={closeSheet}
-        />
-      )}
-      {sheet?.kind === 'shift' && shift && (
-        <ShiftSheet
-          offsetMs={sheet.offsetMs}
-          shift={shift}
-          onChangeOffset={(offsetMs) => setSheet({ kind: 'shift', offsetMs })}
+          onOpenShift={() => void openShiftCard()}
           onClose={closeSheet}
         />
       )}

@@ -65,7 +65,7 @@ export function SentenceListCard({ itemId, onEditText }: SentenceListCardProps):
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minHeight: 140, overflow: 'hidden' },
+  card: { flexGrow: 1, minHeight: 120, overflow: 'hidden' },
   skeletonRow: { height: 56, justifyContent: 'center', gap: 8, paddingHorizontal: 16 },
   notice: { flexGrow: 1, justifyContent: 'center', gap: 6, paddingHorizontal: 28, padding: 16 },
 });

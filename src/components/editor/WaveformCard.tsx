@@ -12,7 +12,7 @@ import { WaveformView } from './waveform/WaveformView';
 interface WaveformCardProps {
   itemId: string;
   durationMs: number;
-  /** The sentences that the open Shift sheet would give. */
+  /** The sentences that the pending shift would give. */
   shiftedSentences: Sentence[] | null;
   height: number;
 }
@@ -29,7 +29,7 @@ export function WaveformCard({
 
   return (
     <Card style={styles.card}>
-      <View onLayout={onLayout} style={{ height }}>
+      <View onLayout={onLayout} style={{ minHeight: height }}>
         {waveform === null && <AnalysisPanel itemId={itemId} />}
         {waveform !== null && width > 0 && (
           <WaveformView

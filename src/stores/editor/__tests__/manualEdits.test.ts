@@ -120,6 +120,14 @@ describe('a shift', () => {
     expect(await fixture.readStoredSentences()).toEqual(CUES);
   });
 
+  test('is applied once on a double tap', async () => {
+    const { editor, readStoredSentences } = await createEditorFixture(subtitleItem);
+
+    await Promise.all([editor.shiftTimings(100), editor.shiftTimings(100)]);
+
+    expect(listStarts(await readStoredSentences())).toEqual([600, 3100]);
+  });
+
   test('that would remove every sentence is refused', async () => {
     const { editor } = await createEditorFixture(subtitleItem);
 

@@ -1,20 +1,20 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ShiftResult } from '../../domain/editor/shiftSentences';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { useStores } from '../../hooks/useStores';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { AppText, COMPACT_FONT_SCALE } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
-import { SheetHeader } from '../ui/SheetHeader';
+import { Card } from '../ui/Card';
 import { Touchable } from '../ui/Touchable';
 
 const STEPS_MS = [-10_000, -1000, -100, 100, 1000, 10_000];
 
-interface ShiftSheetProps {
+interface ShiftCardProps {
   offsetMs: number;
   /** What `offsetMs` would give. */
   shift: ShiftResult;
@@ -22,19 +22,18 @@ interface ShiftSheetProps {
   onClose: () => void;
 }
 
-/** Short enough to leave the waveform, which previews the shift, in view. */
-export function ShiftSheet({
+/** Replaces the detection card, so that the waveform, which previews the shift, stays usable. */
+export function ShiftCard({
   offsetMs,
   shift,
   onChangeOffset,
   onClose,
-}: ShiftSheetProps): ReactElement {
+}: ShiftCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { editor } = useStores();
-  // The button can still be tapped while the sheet slides out.
-  const isSubmittedRef = useRef(false);
   const isLossy = shift.removedCount > 0 || shift.trimmedCount > 0;
+  useBackHandler(onClose);
 
   function describeOffset(valueMs: number): string {
     if (valueMs === 0) return t('editor.shift.unchanged');
@@ -50,20 +49,21 @@ export function ShiftSheet({
   }
 
   async function applyShift(): Promise<void> {
-    if (isSubmittedRef.current) return;
-    isSubmittedRef.current = true;
     if (await editor.getState().shiftTimings(offsetMs)) onClose();
-    else isSubmittedRef.current = false;
   }
 
   return (
-    <Sheet onClose={onClose}>
-      <SheetHeader title={t('editor.shift.title')} />
+    <Card isHighlighted style={styles.card}>
       <View aria-live="polite" style={styles.summary}>
-        <AppText variant="value" color="accentText" isCentered style={styles.offset}>
-          {describeOffset(offsetMs)}
-        </AppText>
-        <AppText variant="caption" color={isLossy ? 'danger' : 'textSecondary'} isCentered>
+        <View style={styles.titleRow}>
+          <AppText variant="buttonSmall" role="heading" style={styles.title}>
+            {t('editor.shift.title')}
+          </AppText>
+          <AppText variant="value" color="accentText">
+            {describeOffset(offsetMs)}
+          </AppText>
+        </View>
+        <AppText variant="caption" color={isLossy ? 'danger' : 'textSecondary'} style={styles.hint}>
           {describeOutcome()}
         </AppText>
       </View>
@@ -83,25 +83,42 @@ export function ShiftSheet({
           </Touchable>
         ))}
       </View>
-      <Button
-        label={t('editor.shift.apply')}
-        isDisabled={offsetMs === 0 || shift.sentences.length === 0}
-        onPress={() => void applyShift()}
-      />
-    </Sheet>
+      <View style={styles.buttons}>
+        <Button
+          label={t('common.cancel')}
+          variant="outline"
+          size="small"
+          onPress={onClose}
+          style={styles.button}
+        />
+        <Button
+          label={t('editor.shift.apply')}
+          variant="tonal"
+          size="small"
+          isDisabled={offsetMs === 0 || shift.sentences.length === 0}
+          onPress={() => void applyShift()}
+          style={styles.button}
+        />
+      </View>
+    </Card>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  summary: { minHeight: 72, justifyContent: 'center', gap: 2 },
-  offset: { fontSize: 26, lineHeight: 34 },
-  steps: { flexDirection: 'row', gap: 6 },
+  card: { padding: 12, gap: 8 },
+  summary: { gap: 2, paddingHorizontal: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  title: { flex: 1 },
+  hint: { fontSize: 11.5, lineHeight: 15 },
+  steps: { flexDirection: 'row', gap: 5 },
   step: {
     flex: 1,
-    minHeight: MIN_TOUCH_SIZE + 4,
+    minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.chip,
     backgroundColor: colors.surfaceMuted,
   },
+  buttons: { flexDirection: 'row', gap: 8 },
+  button: { flex: 1 },
 }));
