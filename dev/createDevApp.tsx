@@ -5,7 +5,6 @@ import { createApp } from '../src/core/createApp';
 import { ServicesContext } from '../src/hooks/useServices';
 import type { Stores } from '../src/stores/createStores';
 import type { StartupStore } from '../src/stores/startupStore';
-import { createBrowserPlatform } from './browser/createBrowserPlatform';
 import { createDevControls } from './controls/createDevControls';
 import type { FaultStore } from './controls/faults';
 import { applyPendingReset } from './controls/resetApp';
@@ -14,9 +13,12 @@ import { DevMenu } from './menu/DevMenu';
 import { claimFirstLaunch, importSamples } from './samples/importSamples';
 import { waitForState } from './waitForState';
 
+/** Each platform's modules throw when the other platform loads them. */
 async function loadPlatform(): Promise<DevPlatform> {
-  if (Platform.OS === 'web') return createBrowserPlatform();
-  // The native modules throw when a browser loads them.
+  if (Platform.OS === 'web') {
+    const { createBrowserPlatform } = await import('./browser/createBrowserPlatform');
+    return createBrowserPlatform();
+  }
   const { createPhonePlatform } = await import('./phone/createPhonePlatform');
   return createPhonePlatform();
 }

@@ -5,6 +5,7 @@ import {
   type AudioAnalyzer,
   type MediaProbe,
 } from '../../src/services/audioAnalyzer/AudioAnalyzer';
+import { decodeWaveform } from './decodeWaveform';
 import { readBlob } from './privateFileSystem';
 
 declare global {
@@ -54,8 +55,6 @@ async function probeMedia(uri: string): Promise<MediaProbe> {
 
 async function computeWaveform(uri: string, options: AnalysisOptions = {}): Promise<Waveform> {
   const { durationMs } = await probeMedia(uri);
-  // Loaded here, so that the dev entry on a phone never evaluates the WebCodecs library.
-  const { decodeWaveform } = await import('./decodeWaveform');
   try {
     return await decodeWaveform(await readBlob(uri), durationMs, options);
   } catch (error) {

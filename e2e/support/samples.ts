@@ -13,6 +13,7 @@ function describeLesson(lesson: SampleLesson) {
   return {
     folderName: lesson.folderName,
     title: lesson.title,
+    baseName: lesson.baseName,
     durationMs: lesson.durationMs,
     sentenceCount: lesson.script.length,
     sentenceTexts: lesson.script.map(getSentenceText),
