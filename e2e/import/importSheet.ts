@@ -22,3 +22,24 @@ export async function finishImport(page: Page): Promise<void> {
   await getButton(page, 'Done').tap();
   await waitForSheetsToClose(page);
 }
+
+/** Resolves to the app's stored files and to the files that its items refer to. */
+export function getStorageState(page: Page) {
+  return page.evaluate(async () => {
+    const { fileStorage } = sayback.services;
+    const files = [
+      ...(await fileStorage.listFiles('media')),
+      ...(await fileStorage.listFiles('temporary')),
+    ];
+    const items = Object.values(sayback.stores.library.getState().items);
+    return {
+      storedPaths: files.map((file) => file.relativePath).sort(),
+      recordedPaths: items
+        .filter((item) => !item.linked)
+        .map((item) => item.fileUri)
+        .sort(),
+    };
+  });
+}
+
+export const EMPTY_STORAGE = { storedPaths: [], recordedPaths: [] };

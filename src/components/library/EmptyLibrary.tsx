@@ -29,7 +29,7 @@ export function EmptyLibrary(): ReactElement {
     <ScrollView
       contentContainerStyle={[
         styles.content,
-        { gap: isCompact ? 12 : 26, paddingBottom: contentInset },
+        { gap: isCompact ? 18 : 26, paddingBottom: contentInset },
       ]}
     >
       <CardStackDrawing isCompact={isCompact} />
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: SCREEN_PADDING,
   },
-  texts: { maxWidth: 354, alignItems: 'center', gap: 8 },
+  texts: { maxWidth: 324, alignItems: 'center', gap: 8 },
   title: { maxWidth: 256 },
   buttons: { width: '100%', maxWidth: 322, gap: 10 },
   privacy: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -57,6 +57,7 @@ export function FolderTree(): ReactElement {
   return (
     <FlashList
       ref={listRef}
+      testID="folder-tree"
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
