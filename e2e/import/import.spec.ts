@@ -133,7 +133,7 @@ test.describe('into an empty library', () => {
       sayback.controls.deliverIncomingFiles(
         Array.from({ length: 10_000 }, (_, index) => ({
           name: `${index}.wav`,
-          uri: `blob:${index}`,
+          uri: URL.createObjectURL(new Blob([`${index}`])),
           sizeBytes: 1000,
           isTemporaryCopy: false,
         })),
@@ -152,7 +152,7 @@ test("a folder's Import action imports into that folder", async ({ page, openApp
   await chooseFiles(await findRowAction(page, 'French A2', 'Import files'), [
     createLesson('Extra.wav'),
   ]);
-  await expect(page.getByRole('dialog')).toContainText(/Into\s*French A2/);
+  await expect(page.getByText(/^Into\s*French A2$/)).toBeVisible();
   await finishImport(page);
 
   await expect(getRow(page, 'French A2')).toContainText('4 lessons');

@@ -103,7 +103,7 @@ test('removing a linked folder leaves the original files', async ({ page }) => {
 
 test('a copy of a linked lesson stays available when the link breaks', async ({ page }) => {
   await linkDirectory(page, 'Films', ['Roma.wav']);
-  await runRowAction(page, 'Roma', 'Keep a copy on this phone');
+  await runRowAction(page, 'Roma', 'Import a copy');
   await expect(getRow(page, 'Roma')).toContainText('3 sentences');
 
   await breakLink(page);

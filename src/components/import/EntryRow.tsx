@@ -93,6 +93,7 @@ export const EntryRow = memo(function EntryRow({
         <Button
           variant="tonal"
           size="small"
+          style={rowStyles.button}
           label={t('import.attach')}
           accessibilityLabel={t('import.attachFile', { name })}
           onPress={() => void attachSubtitle(entryId, entry.itemId)}
@@ -102,6 +103,7 @@ export const EntryRow = memo(function EntryRow({
         <Button
           variant="tonal"
           size="small"
+          style={rowStyles.button}
           label={t('import.choose')}
           accessibilityLabel={t('import.chooseFor', { name })}
           onPress={() => onChooseItem(entry)}

@@ -57,7 +57,8 @@ function SearchHeader({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
   const setQuery = useLibraryUi((state) => state.setQuery);
   const closeSearch = (): void => setQuery(null);
-  useBackHandler(closeSearch, useIsFocused());
+  const isCovered = useLibraryUi((state) => state.reorder !== null);
+  useBackHandler(closeSearch, useIsFocused() && !isCovered);
 
   return (
     <View style={styles.searchRow}>

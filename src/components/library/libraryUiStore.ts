@@ -53,7 +53,7 @@ export function createLibraryUiStore(): StoreApi<LibraryUiState> {
       if (!selectedItemIds.delete(itemId)) selectedItemIds.add(itemId);
       set({ selectedItemIds });
     },
-    setReorder: (reorder) => set({ reorder, query: null }),
+    setReorder: (reorder) => set({ reorder }),
   }));
 }
 

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LibraryBrowser } from '../library/LibraryBrowser';
@@ -12,8 +13,22 @@ export function LibraryScreen(): ReactElement {
   const reorder = useStore(uiStore, (state) => state.reorder);
   return (
     <LibraryUiContext value={uiStore}>
-      <Screen>{reorder ? <ReorderView {...reorder} /> : <LibraryBrowser />}</Screen>
+      {/* The browser stays mounted under the reorder view, and so keeps its scroll position. */}
+      <View aria-hidden={reorder !== null} style={styles.browser}>
+        <Screen>
+          <LibraryBrowser />
+        </Screen>
+      </View>
+      {reorder && (
+        <View style={StyleSheet.absoluteFill}>
+          <ReorderView {...reorder} />
+        </View>
+      )}
       <LibrarySheets />
     </LibraryUiContext>
   );
 }
+
+const styles = StyleSheet.create({
+  browser: { flex: 1 },
+});

@@ -15,8 +15,10 @@ import { SCREEN_PADDING } from '../../../theme/metrics';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { useLibraryUi, type ReorderRequest } from '../libraryUiStore';
+import { rowStyles } from '../rows/rowStyles';
 import { useLibraryOutline } from '../useLibraryOutline';
 import { REORDER_ROW_HEIGHT, ReorderRow } from './ReorderRow';
 import { clampWindowStart, moveValue, WINDOW_SIZE, WINDOW_STEP } from './reorderWindow';
@@ -24,7 +26,7 @@ import { clampWindowStart, moveValue, WINDOW_SIZE, WINDOW_STEP } from './reorder
 const ROW_GAP = 8;
 const AUTO_SCROLL_EDGE = 75;
 
-/** Replaces the tree while one folder is reordered. Each move is saved at once. */
+/** Covers the tree while one folder is reordered. Each move is saved at once. */
 export function ReorderView({ folder, itemId }: ReorderRequest): ReactElement {
   const { t } = useTranslation();
   const { contentInset } = useTabBarLayout();
@@ -40,7 +42,8 @@ export function ReorderView({ folder, itemId }: ReorderRequest): ReactElement {
   const [failureCount, setFailureCount] = useState(0);
   const { haptics } = useServices();
   const closeView = (): void => setReorder(null);
-  useBackHandler(closeView, useIsFocused());
+  const isFocused = useIsFocused();
+  useBackHandler(closeView, isFocused);
 
   const startIndex = clampWindowStart(anchorIndex - WINDOW_STEP, items.length);
   const windowItems = useMemo(
@@ -71,13 +74,19 @@ export function ReorderView({ folder, itemId }: ReorderRequest): ReactElement {
   }
 
   return (
-    <>
+    <Screen>
       <ScreenHeader
         title={t('library.actions.reorder')}
         subtitle={folder.name}
         leading={<IconButton icon={ChevronLeft} label={t('common.back')} onPress={closeView} />}
       >
-        <Button variant="tonal" size="small" label={t('common.done')} onPress={closeView} />
+        <Button
+          variant="tonal"
+          size="small"
+          style={rowStyles.button}
+          label={t('common.done')}
+          onPress={closeView}
+        />
       </ScreenHeader>
       <Animated.ScrollView
         ref={scrollRef}
@@ -93,12 +102,14 @@ export function ReorderView({ folder, itemId }: ReorderRequest): ReactElement {
             onPress={() => setAnchorIndex(startIndex)}
           />
         )}
-        <View key={`${startIndex} ${failureCount}`} onLayout={scrollToAnchor}>
+        {/* On iOS the grid loses its gestures while the tab is detached, so focus remounts it. */}
+        <View key={`${startIndex} ${failureCount} ${isFocused}`} onLayout={scrollToAnchor}>
           <Sortable.Grid
             data={windowItems}
             rowGap={ROW_GAP}
             customHandle
             dragActivationDelay={0}
+            dragActivationFailOffset={REORDER_ROW_HEIGHT}
             overDrag="vertical"
             activeItemScale={1.03}
             inactiveItemOpacity={0.7}
@@ -130,7 +141,7 @@ export function ReorderView({ folder, itemId }: ReorderRequest): ReactElement {
           />
         )}
       </Animated.ScrollView>
-    </>
+    </Screen>
   );
 }
 

@@ -6,6 +6,7 @@ import type { Folder } from '../../../domain/library/types';
 import { useAppStore } from '../../../hooks/useStores';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
+import { rowStyles } from './rowStyles';
 
 function Notice({ message, children }: { message: string; children: ReactNode }): ReactElement {
   return (
@@ -28,6 +29,7 @@ export function EmptyFolderNotice({ folder }: { folder: Folder }): ReactElement 
         <Button
           variant="tonal"
           size="small"
+          style={rowStyles.button}
           label={t('library.import')}
           accessibilityLabel={t('library.folder.importHere', { name: folder.name })}
           onPress={() => void importPickedFiles(folder.id)}
@@ -45,6 +47,7 @@ export function RelinkNotice({ folder }: { folder: Folder }): ReactElement {
       <Button
         variant="tonal"
         size="small"
+        style={rowStyles.button}
         label={t('library.folder.relink')}
         onPress={() => void relinkFolder(folder.id)}
       />

@@ -92,6 +92,7 @@ export const ItemRow = memo(function ItemRow({
           <Button
             variant="tonal"
             size="small"
+            style={rowStyles.button}
             label={t('common.retry')}
             accessibilityLabel={t('library.item.retry', { title: item.title })}
             onPress={() => retryAnalysis(itemId)}

@@ -1,7 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
@@ -19,7 +19,11 @@ export function MoreButton({ name, sheet }: { name: string; sheet: SheetRequest 
       aria-label={t('library.moreActions', { name })}
       disabled={isSelecting}
       hitSlop={HIT_SLOP}
-      onPress={() => setSheet(sheet)}
+      onPress={() => {
+        // The search field's keyboard would cover the sheet.
+        Keyboard.dismiss();
+        setSheet(sheet);
+      }}
       style={styles.button}
     >
       <Icon icon={EllipsisVertical} size={18} color="textSecondary" />

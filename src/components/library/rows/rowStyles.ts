@@ -10,6 +10,7 @@ export const rowStyles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1, gap: 2, marginLeft: 12 },
+  button: { minWidth: 68 },
   // A right-to-left title would otherwise leave the column of the other titles.
   title: { textAlign: 'left' },
 });
