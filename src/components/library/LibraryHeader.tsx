@@ -57,8 +57,7 @@ function SearchHeader({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
   const setQuery = useLibraryUi((state) => state.setQuery);
   const closeSearch = (): void => setQuery(null);
-  const isCovered = useLibraryUi((state) => state.reorder !== null);
-  useBackHandler(closeSearch, useIsFocused() && !isCovered);
+  useBackHandler(closeSearch, useIsFocused());
 
   return (
     <View style={styles.searchRow}>
