@@ -18,8 +18,7 @@ export function getSlider(page: Page, name: string): Locator {
 export const getWaveform = (page: Page) => getSlider(page, 'Waveform');
 export const getCursorTime = (page: Page) => page.getByTestId('cursor-time');
 export const getRows = (page: Page) => getButton(page, /^Play sentence \d/);
-export const getRow = (page: Page, number: number) =>
-  getButton(page, `Play sentence ${number.toLocaleString('en')}`);
+export const getRow = (page: Page, number: number) => getButton(page, `Play sentence ${number}`);
 
 /** Opens the lesson from the Library and pauses it. */
 export async function openPlayer(page: Page, title: string): Promise<void> {

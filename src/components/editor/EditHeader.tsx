@@ -14,21 +14,24 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 import { useIsNarrow } from './useIsNarrow';
 import { useIsReadOnly } from './useIsReadOnly';
 
+/** A count with more digits leaves no room for the long form beside the buttons. */
+const MAX_LONG_SUMMARY_COUNT = 999;
+
 function useSummary(segSource: MediaItem['segSource']): string {
   const { t } = useTranslation();
   const count = useAppStore('segmentation', (state) => state.sentences.length);
   const previewCount = useAppStore('detection', (state) => selectPreviewSentences(state)?.length);
   const isReadOnly = useIsReadOnly();
-  const isNarrow = useIsNarrow();
+  const isShort = useIsNarrow() || Math.max(count, previewCount ?? 0) > MAX_LONG_SUMMARY_COUNT;
 
   if (previewCount !== undefined) {
-    const key = isNarrow ? 'editor.summary.previewShort' : 'editor.summary.preview';
+    const key = isShort ? 'editor.summary.previewShort' : 'editor.summary.preview';
     return t(key, { count: previewCount });
   }
   if (isReadOnly) return t('editor.summary.readOnly');
   if (count === 0) return t('editor.summary.unsegmented');
   if (segSource !== 'manual') return t('common.sentenceCount', { count });
-  return t(isNarrow ? 'editor.summary.editedShort' : 'editor.summary.edited', { count });
+  return t(isShort ? 'editor.summary.editedShort' : 'editor.summary.edited', { count });
 }
 
 interface EditHeaderProps {
