@@ -15,7 +15,11 @@ import { VIDEO_COLORS } from './videoColors';
 
 const ASPECT_RATIO = 16 / 9;
 const CARD_GAP = 12;
-const MIN_CARD_HEIGHTS = { waveform: 158, recorder: 200, finished: 226, comparison: 226 };
+/** The height of the card without the sentence's text. */
+const MIN_CARD_HEIGHTS = { waveform: 104, recorder: 168, finished: 194, comparison: 226 };
+/** Two lines at the smallest font size. */
+const TEXT_HEIGHT = 56;
+const MIN_PICTURE_HEIGHT = 72;
 
 interface InlineVideoProps {
   areControlsVisible: boolean;
@@ -33,8 +37,12 @@ export function InlineVideo({
   const { t } = useTranslation();
   const { VideoSurface } = useServices().mediaPlayerProvider;
   const { width, height, onLayout } = useLayoutSize();
-  const maxPictureHeight = height - MIN_CARD_HEIGHTS[useArtworkKind()] - CARD_GAP;
-  const pictureHeight = clamp(maxPictureHeight, 0, width / ASPECT_RATIO);
+  const spareHeight = Math.max(0, height - MIN_CARD_HEIGHTS[useArtworkKind()] - CARD_GAP);
+  const pictureHeight = clamp(
+    spareHeight - TEXT_HEIGHT,
+    Math.min(spareHeight, MIN_PICTURE_HEIGHT),
+    width / ASPECT_RATIO,
+  );
 
   return (
     <View onLayout={onLayout} style={[styles.container, TOUCH_STYLES.childrenOnly]}>
