@@ -11,6 +11,7 @@ import {
   expectSentence,
   getGesturePoint,
   getPlayer,
+  getText,
   openLesson,
   playFromSentenceList,
   selectMode,
@@ -30,6 +31,17 @@ test('a single tap hides the controls and another shows them', async ({ page }) 
 
   await tap(page, point);
   await expect(getButton(page, 'Play')).toBeVisible();
+});
+
+test('a tap where a hidden button was only shows the controls', async ({ page }) => {
+  const buttonPoint = await getPoint(getButton(page, 'Play'));
+  await tap(page, await getGesturePoint(page));
+  await expect(getButton(page, 'Play')).toHaveCount(0);
+
+  await tap(page, buttonPoint);
+
+  await expect(getButton(page, 'Play')).toBeVisible();
+  await expect(getText(page, 'Paused')).toBeVisible();
 });
 
 test('a double tap plays and another pauses', async ({ page }) => {

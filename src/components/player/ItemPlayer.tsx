@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
-import type { MediaItem } from '../../domain/library/types';
 import { GestureHandlersContext } from './gestures/GestureArea';
 import { usePlayerGestures } from './gestures/usePlayerGestures';
 import { PortraitLayout } from './PortraitLayout';
 import { MicrophoneRefusedSheet } from './sheets/MicrophoneRefusedSheet';
 import { PlayerSheet, type SheetName } from './sheets/PlayerSheet';
+import type { OpenItem } from './useOpenItem';
 import { FullScreenLayout } from './video/FullScreenLayout';
 import { useFullScreen } from './video/useFullScreen';
 
 /** The Player of an item that is loading or ready: one of the two layouts, and the open sheet. */
-export function ItemPlayer({ item }: { item: MediaItem }): ReactElement {
+export function ItemPlayer({ item }: { item: OpenItem }): ReactElement {
   const gestures = usePlayerGestures();
   const { isFullScreen, enterFullScreen, exitFullScreen } = useFullScreen(
     item.mediaType === 'video',

@@ -4,16 +4,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { MediaItem } from '../../domain/library/types';
 import { useRootNavigation } from '../navigation/useRootNavigation';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 import { PlayerHeader } from './PlayerHeader';
+import type { OpenItem } from './useOpenItem';
 import { usePlaybackActions } from './usePlayback';
 
 interface LoadFailureProps {
-  item: MediaItem;
+  item: OpenItem;
   cause: 'missing' | 'unplayable';
 }
 

@@ -2,14 +2,14 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MediaItem } from '../../domain/library/types';
 import { useAppStore } from '../../hooks/useStores';
 import { useRootNavigation } from '../navigation/useRootNavigation';
 import { IconButton } from '../ui/IconButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import type { OpenItem } from './useOpenItem';
 
 interface PlayerHeaderProps {
-  item: MediaItem;
+  item: OpenItem;
   isFolderHidden?: boolean;
   /** The trailing controls. */
   children?: ReactNode;

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { MediaItem } from '../../domain/library/types';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useAppStore } from '../../hooks/useStores';
 import { CONTENT_COLUMN, MOTION_DURATION_MS } from '../../theme/metrics';
@@ -25,6 +24,7 @@ import { PlayerHeader } from './PlayerHeader';
 import { PlayerNotice } from './PlayerNotice';
 import type { OpenSheet } from './sheets/PlayerSheet';
 import { TOUCH_STYLES } from './touchStyles';
+import type { OpenItem } from './useOpenItem';
 import { useIsSegmented } from './usePlayback';
 import { InlineVideo } from './video/InlineVideo';
 
@@ -32,7 +32,7 @@ import { InlineVideo } from './video/InlineVideo';
 const MAX_COLUMN_HEIGHT = 920;
 
 interface PortraitLayoutProps {
-  item: MediaItem;
+  item: OpenItem;
   gestures: PlayerGestures;
   openSheet: OpenSheet;
   onEnterFullScreen: () => void;

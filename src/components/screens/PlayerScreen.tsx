@@ -5,6 +5,7 @@ import { useAppStore, useStores } from '../../hooks/useStores';
 import { useRootNavigation } from '../navigation/useRootNavigation';
 import { ItemPlayer } from '../player/ItemPlayer';
 import { LoadFailure } from '../player/LoadFailure';
+import { useOpenItem } from '../player/useOpenItem';
 
 /** Shows the playback store's open item, and returns to the Library when there is none. */
 export function PlayerScreen(): ReactElement | null {
@@ -12,7 +13,7 @@ export function PlayerScreen(): ReactElement | null {
   const { playback, recording } = useStores();
   const itemId = useAppStore('playback', (state) => state.itemId);
   const loadStatus = useAppStore('playback', (state) => state.loadStatus);
-  const item = useAppStore('library', (state) => (itemId === null ? null : state.items[itemId]));
+  const item = useOpenItem();
 
   useFocusEffect(
     useCallback(() => {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { MediaItem } from '../../../domain/library/types';
 import { useAppStore } from '../../../hooks/useStores';
 import type { OpenSheet } from '../sheets/PlayerSheet';
+import type { OpenItem } from '../useOpenItem';
 import { useCurrentSentence } from '../usePlayback';
 import { CardDeck } from './CardDeck';
 import { LoadingContent } from './LoadingContent';
@@ -10,7 +10,7 @@ import { SentenceContent } from './SentenceContent';
 import { UnsegmentedContent } from './UnsegmentedContent';
 
 interface PlayerCardProps {
-  item: MediaItem;
+  item: OpenItem;
   openSheet: OpenSheet;
 }
 

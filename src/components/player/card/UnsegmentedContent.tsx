@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { MediaItem } from '../../../domain/library/types';
 import { usePlaybackPosition } from '../../../hooks/usePlaybackPosition';
 import { useAppStore } from '../../../hooks/useStores';
 import { RADII } from '../../../theme/metrics';
@@ -15,6 +14,7 @@ import { Button } from '../../ui/Button';
 import { ProgressWaveform } from '../../ui/ProgressWaveform';
 import { FinishedPrompt } from '../FinishedPrompt';
 import { StatusChip } from '../StatusChip';
+import type { OpenItem } from '../useOpenItem';
 import { useElapsedMs } from '../usePlayback';
 import { CardBody, CardFooter, CardHeader } from './CardSections';
 
@@ -57,7 +57,7 @@ function AnalysisProgressChip({ itemId }: { itemId: string }): ReactElement {
 }
 
 /** The whole track, and the reason that the sentence modes are off. */
-export function UnsegmentedContent({ item }: { item: MediaItem }): ReactElement {
+export function UnsegmentedContent({ item }: { item: OpenItem }): ReactElement {
   const { t } = useTranslation();
   const retryAnalysis = useAppStore('analysis', (state) => state.retryAnalysis);
   const hasFailed = useAppStore('analysis', (state) => state.failedItemIds.has(item.id));

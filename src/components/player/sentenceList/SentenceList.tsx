@@ -33,6 +33,7 @@ export function SentenceList({
       data={sentenceIndices}
       keyExtractor={String}
       initialScrollIndex={initialRowIndex > 0 ? initialRowIndex : undefined}
+      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       renderScrollComponent={ScrollComponent}
       renderItem={({ item: sentenceIndex }) => (

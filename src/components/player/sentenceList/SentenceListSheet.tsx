@@ -1,3 +1,4 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -95,7 +96,12 @@ function SentenceBrowser({ onClose }: SentenceListSheetProps): ReactElement {
       </View>
       <View style={styles.list}>
         {sentenceIndices.length === 0 ? (
-          renderEmptyState()
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.emptyContent}
+          >
+            {renderEmptyState()}
+          </BottomSheetScrollView>
         ) : (
           <SentenceList
             key={`${isStarredOnly} ${query ?? ''}`}
@@ -127,5 +133,6 @@ export function SentenceListSheet({ onClose }: SentenceListSheetProps): ReactEle
 const styles = StyleSheet.create({
   header: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
   instruction: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  emptyContent: { flexGrow: 1 },
   list: { flex: 1, overflow: 'hidden' },
 });

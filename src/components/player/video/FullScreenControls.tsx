@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../../hooks/useStores';
 import { SCREEN_PADDING } from '../../../theme/metrics';
+import { RecordButton } from '../controls/RecordButton';
 import { SeekBar } from '../controls/SeekBar';
 import {
   IntervalChip,
@@ -17,12 +18,15 @@ import type { OpenSheet } from '../sheets/PlayerSheet';
 /** The bottom bar of the full-screen video. It offers only the current mode's own setting. */
 export function FullScreenControls({ openSheet }: { openSheet: OpenSheet }): ReactElement {
   const mode = useAppStore('playback', (state) => state.effectiveMode);
+  // The phone can be rotated during a recording, which then needs its stop button.
+  const isRecording = useAppStore('recording', (state) => state.activity.kind === 'recording');
   return (
     <View style={styles.container}>
       <SeekBar isInline />
       <View style={styles.rows}>
         <View style={styles.transport}>
           <TransportButtons playButtonSize={48} replayVariant="plain" />
+          {isRecording && <RecordButton />}
         </View>
         <View style={styles.chips}>
           <ModeChip openSheet={openSheet} />

@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { MediaItem } from '../../../domain/library/types';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useServices } from '../../../hooks/useServices';
 import { useAppStore } from '../../../hooks/useStores';
@@ -27,6 +26,7 @@ import { PlayerHeader } from '../PlayerHeader';
 import { SelectionChip } from '../SelectionChip';
 import type { OpenSheet } from '../sheets/PlayerSheet';
 import { TOUCH_STYLES } from '../touchStyles';
+import type { OpenItem } from '../useOpenItem';
 import { useCurrentSentence } from '../usePlayback';
 import { FullScreenControls } from './FullScreenControls';
 import { SubtitleOverlay } from './SubtitleOverlay';
@@ -57,7 +57,7 @@ function SentenceStatus(): ReactElement {
 }
 
 interface FullScreenLayoutProps {
-  item: MediaItem;
+  item: OpenItem;
   gestures: PlayerGestures;
   openSheet: OpenSheet;
   onExitFullScreen: () => void;
