@@ -26,7 +26,7 @@ interface EntitlementState {
 
 export type EntitlementStore = StoreApi<EntitlementState>;
 
-/** The store answers again at the next launch, so a failed write loses nothing. */
+/** The next launch repeats the write, so a failure loses nothing. */
 function logWriteFailure(error: unknown): void {
   console.warn('Entitlement write failed', error);
 }
@@ -46,7 +46,9 @@ async function loadEntitlement(
   if (stored?.trialStartedAt !== trialStartedAt) {
     await connection.runTransaction((database) => writeEntitlement(database, entitlement));
   }
-  if (storedMarker !== trialStartedAt) await keyValueStore.setItem(TRIAL_START_KEY, trialStartedAt);
+  if (storedMarker !== trialStartedAt) {
+    await keyValueStore.setItem(TRIAL_START_KEY, trialStartedAt).catch(logWriteFailure);
+  }
   return entitlement;
 }
 
@@ -56,6 +58,8 @@ export async function createEntitlementStore(
 ): Promise<EntitlementStore> {
   const { appLifecycle, billing, clock } = services;
   const storedEntitlement = await loadEntitlement(services, connection);
+  /** Increases with each verification and answer, which makes earlier verifications obsolete. */
+  let generation = 0;
 
   const store = createStore<EntitlementState>((set, get) => ({
     entitlement: storedEntitlement,
@@ -69,6 +73,7 @@ export async function createEntitlementStore(
       return get().accessStatus.kind !== 'expired';
     },
     recordStoreAnswer(unlocked) {
+      generation++;
       const lastVerifiedAt = new Date(clock.getWallTimeMs()).toISOString();
       const entitlement = { ...get().entitlement, unlocked, lastVerifiedAt };
       set({ entitlement });
@@ -80,10 +85,9 @@ export async function createEntitlementStore(
   }));
 
   async function verifyUnlock(): Promise<void> {
-    const entitlementAtRequest = store.getState().entitlement;
+    const requestGeneration = ++generation;
     const unlocked = await billing.isUnlocked().catch(() => null);
-    // A purchase that completed during the request is newer than this answer.
-    const isCurrent = store.getState().entitlement === entitlementAtRequest;
+    const isCurrent = generation === requestGeneration;
     if (unlocked !== null && isCurrent) store.getState().recordStoreAnswer(unlocked);
   }
 

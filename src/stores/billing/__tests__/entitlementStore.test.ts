@@ -1,5 +1,8 @@
 import { createAppFixture, TRIAL_DURATION_MS } from '../../../test-utils/createAppFixture';
-import { createMemoryKeyValueStore } from '../../../test-utils/createFakeServices';
+import {
+  createFakeServices,
+  createMemoryKeyValueStore,
+} from '../../../test-utils/createFakeServices';
 import { flushPromises } from '../../../test-utils/FakeClock';
 import { TRIAL_START_KEY } from '../entitlementStore';
 
@@ -89,4 +92,29 @@ test('a verification that started before a purchase does not clear the unlock', 
   await flushPromises();
 
   expect(stores.entitlement.getState().entitlement.unlocked).toBe(true);
+});
+
+test('of two overlapping verifications the later one applies', async () => {
+  const { services, stores } = await createAppFixture();
+  const resolvers = [];
+  services.billing.isUnlocked = () => new Promise((resolve) => resolvers.push(resolve));
+  services.appLifecycle.emitEvent('foreground');
+  services.appLifecycle.emitEvent('foreground');
+
+  resolvers[0](false);
+  await flushPromises();
+  resolvers[1](true);
+  await flushPromises();
+
+  expect(stores.entitlement.getState().entitlement.unlocked).toBe(true);
+});
+
+test('the app launches when the AsyncStorage marker cannot be written', async () => {
+  const services = createFakeServices();
+  jest.spyOn(services.keyValueStore, 'setItem').mockRejectedValue(new Error('disk full'));
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+
+  const { stores } = await createAppFixture(services);
+
+  expect(stores.entitlement.getState().hasFullAccess()).toBe(true);
 });
