@@ -17,6 +17,11 @@ export function createItemExclusion(
   return { rootFolderId, relativePath: fileUri, fileName, sizeBytes };
 }
 
+/** Whether a linked file of `sizeBytes` has replaced the file of `item`. A size of 0 is unknown. */
+export function hasNewContent(item: MediaItem, sizeBytes: number): boolean {
+  return item.sizeBytes !== 0 && sizeBytes !== item.sizeBytes;
+}
+
 /** Pairs files with records by relative path, then by name and size. */
 function matchRecords<Match extends FileRecord>(
   records: Match[],

@@ -1,7 +1,7 @@
 import { createFolder, createItem } from './createEntities';
 import { guessMediaType } from './fileNames';
 import { collectSubtreeIds, listFolderPath } from './folderTree';
-import { listDirectoryPaths, matchLinkedFiles } from './linkMatching';
+import { hasNewContent, listDirectoryPaths, matchLinkedFiles } from './linkMatching';
 import { deriveFolderName } from './names';
 import { getNextSortIndex } from './ordering';
 import type {
@@ -23,10 +23,13 @@ interface RescanPlan extends Required<
 
 function refreshItem(item: MediaItem, file: ScannedFile, folderId: string): MediaItem {
   const sizeBytes = file.sizeBytes || item.sizeBytes;
-  const hasNewContent = item.sizeBytes !== 0 && sizeBytes !== item.sizeBytes;
   return {
     ...item,
-    ...(hasNewContent && { durationMs: null, hasWaveform: false, seekAccuracy: 'unchecked' }),
+    ...(hasNewContent(item, sizeBytes) && {
+      durationMs: null,
+      hasWaveform: false,
+      seekAccuracy: 'unchecked',
+    }),
     folderId,
     fileUri: file.relativePath,
     sizeBytes,

@@ -37,7 +37,7 @@ interface AnalysisResult {
   durationMs: number;
 }
 
-/** An item with subtitles or manual edits keeps them and gains only the waveform. */
+/** An item with subtitles or manual edits keeps them, so its duration can only grow. */
 export function planAnalysisResult(
   library: Library,
   itemId: string,
@@ -46,7 +46,11 @@ export function planAnalysisResult(
   const item = library.items[itemId];
   if (!item) return null;
   if (hasAuthoredSentences(item)) {
-    return { items: [{ ...item, hasWaveform: true }], contents: [{ itemId, waveform }] };
+    const longerDurationMs = Math.max(durationMs, item.durationMs ?? 0);
+    return {
+      items: [{ ...item, hasWaveform: true, durationMs: longerDurationMs }],
+      contents: [{ itemId, waveform }],
+    };
   }
   return {
     ...planSentenceReplacement(library, itemId, sentences, {

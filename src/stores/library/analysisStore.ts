@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { hasNewContent } from '../../domain/library/linkMatching';
 import { compareSortIndexes } from '../../domain/library/ordering';
 import type { MediaItem } from '../../domain/library/types';
 import { analyzeItem, saveAnalysisStatus, type AnalysisDependencies } from './analyzeItem';
@@ -104,9 +105,13 @@ export function createAnalysisStore(dependencies: AnalysisDependencies): Analysi
     void runNextJob();
   }
 
-  library.subscribe(({ items }) => {
-    const { runningItemId } = store.getState();
-    if (runningItemId !== null && !(runningItemId in items)) runningJob.abort();
+  library.subscribe(({ items }, previous) => {
+    const { runningItemId: itemId, enqueueItems } = store.getState();
+    if (itemId === null || !(itemId in previous.items)) return;
+    if (itemId in items && !hasNewContent(previous.items[itemId], items[itemId].sizeBytes)) return;
+    // The item was deleted, or its file was replaced and needs another job.
+    runningJob.abort();
+    enqueueItems([itemId]);
   });
   const dueItems = storedItems.filter((item) => !item.hasWaveform && isDueAtLaunch(item));
   store.getState().enqueueItems(dueItems.sort(compareSortIndexes).map((item) => item.id));

@@ -6,6 +6,7 @@ import { detectSentences } from '../../domain/segmentation/detectSentences';
 import type { SegmentationStatus, Waveform } from '../../domain/segmentation/types';
 import type { AnalysisOptions } from '../../services/audioAnalyzer/AudioAnalyzer';
 import type { Services } from '../../services/Services';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import type { LibraryStore } from './libraryStore';
 import type { MediaLocator } from './mediaLocator';
 
@@ -55,12 +56,16 @@ export async function analyzeItem(
   }
 
   async function yieldControl(): Promise<void> {
-    await new Promise<void>((resolve) => services.clock.startTimer(0, resolve));
+    await yieldToEventLoop(services.clock);
     throwIfCancelled();
   }
 
   await saveAnalysisStatus(library, itemId, 'analyzing');
   const source = await locator.locateMedia(itemId);
+  if (source.status === 'unavailable' && library.getState().items[itemId]?.linked) {
+    // A missing drive is no failure of the analysis, which starts again when the item opens.
+    return saveAnalysisStatus(library, itemId, 'none');
+  }
   if (source.status !== 'ready') throw new Error(`Media of item ${itemId} is ${source.status}`);
   throwIfCancelled();
 
@@ -71,9 +76,8 @@ export async function analyzeItem(
   if (durationMs === 0) throw new Error(`Item ${itemId} decoded to 0 samples`);
 
   const sentences = await detectSentences(waveform, durationMs, item, yieldControl);
-  await library
-    .getState()
-    .commitChange((current) =>
-      planAnalysisResult(current, itemId, { waveform, sentences, durationMs }),
-    );
+  await library.getState().commitChange((current) => {
+    throwIfCancelled();
+    return planAnalysisResult(current, itemId, { waveform, sentences, durationMs });
+  });
 }

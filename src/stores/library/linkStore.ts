@@ -201,7 +201,7 @@ export function createLinkStore(
   /** Shows a broken link before its folder is opened, and restores one that resolves again. */
   async function checkRoots(): Promise<void> {
     for (const root of listRoots()) {
-      if (root.available) await locator.openLinkedRoot(root).catch(reportSaveFailure);
+      if (root.available) await locator.openLinkedRoot(root);
       else await rescanTree(root.id, 'none');
     }
   }

@@ -41,6 +41,7 @@ export function createMediaLocator(
 
   async function openLinkedRoot(root: LinkedRoot): Promise<OpenDirectory | null> {
     const directory = await directoryAccess.resolveBookmark(root.bookmark).catch(() => null);
+    // A full disk must not prevent playback. The next call repeats a write that failed.
     await commitChange((current) => {
       const folder = current.folders[root.id];
       // The folder can be deleted or relinked while its bookmark resolves.
@@ -48,7 +49,7 @@ export function createMediaLocator(
       if (directory === null) return folder.available ? planRootLoss(current, root.id) : null;
       const { bookmark } = directory;
       return bookmark === folder.bookmark ? null : { folders: [{ ...folder, bookmark }] };
-    });
+    }).catch(() => undefined);
     return directory;
   }
 

@@ -5,6 +5,7 @@ import { hasInexactSeeking } from '../../domain/mp3/hasInexactSeeking';
 import { REWRITTEN_FILE_EXTENSION, rewriteMp3 } from '../../domain/mp3/rewriteMp3';
 import type { Mp3Source } from '../../domain/mp3/types';
 import type { Services } from '../../services/Services';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import type { LibraryStore } from './libraryStore';
 import { deleteStoredFiles, MEDIA_DIRECTORY, TEMPORARY_DIRECTORY } from './mediaFiles';
 import { probeMedia } from './probeMedia';
@@ -24,7 +25,7 @@ export function createSeekPreparer(services: Services, library: LibraryStore): P
     return {
       readBytes: (offset, byteCount) => fileStorage.readBytes(uri, offset, byteCount),
       async yieldControl() {
-        await new Promise<void>((resolve) => clock.startTimer(0, resolve));
+        await yieldToEventLoop(clock);
         if (!(itemId in library.getState().items)) throw new Error(`Item ${itemId} was deleted`);
       },
     };

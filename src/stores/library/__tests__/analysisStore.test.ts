@@ -1,4 +1,5 @@
 import { createLibraryFixture } from '../../../test-utils/createLibraryFixture';
+import { createLinkedFixture } from '../../../test-utils/createLinkedFixture';
 import { flushPromises } from '../../../test-utils/FakeClock';
 import { createTestWaveform } from '../../../test-utils/FakeFileSystem';
 import { getAnalysisStatus } from '../analysisStore';
@@ -91,6 +92,56 @@ test('a truncated file takes its decoded duration', async () => {
   await app.importFiles({ 'a.mp3': { durationMs: 60_000, waveform: createTestWaveform(8000) } });
 
   expect(app.getItem('a').durationMs).toBe(8000);
+});
+
+describe('an item with subtitles and a misstated duration', () => {
+  async function analyzeWithCues(decodedMs) {
+    const waveform = createTestWaveform(decodedMs);
+    const app = await importPaused({ 'a.mp3': { durationMs: 6000, waveform } });
+    await app.openItem(app.getItem('a').id);
+    await app.replaceSentences('a', 'subtitle');
+    await app.finishAnalysis();
+    return app;
+  }
+
+  test('takes its decoded duration', async () => {
+    const app = await analyzeWithCues(9000);
+
+    expect(app.getItem('a').durationMs).toBe(9000);
+  });
+
+  test('loses no cue to a decode that ends early', async () => {
+    const app = await analyzeWithCues(400);
+
+    expect(app.stores.segmentation.getState().sentences).toEqual(CUES);
+  });
+});
+
+test('a linked item whose drive is gone is analyzed when it opens again', async () => {
+  const app = await createLinkedFixture();
+  const { id } = app.getItem('1');
+  await app.stores.library.getState().updateItem(id, { segStatus: 'analyzing' });
+  app.breakLink();
+  const nextLaunch = await createLibraryFixture(app.services);
+  app.services.directoryAccess.grants.set(app.directory.bookmark, app.directory);
+
+  await nextLaunch.openItem(id);
+
+  expect(nextLaunch.getItem('1').segStatus).toBe('ready');
+});
+
+test('a file that is replaced during its analysis gets the sentences of the new file', async () => {
+  const app = await createLinkedFixture({ '1.mp4': { sizeBytes: 100 } });
+  app.services.audioAnalyzer.decodeGate.pause();
+  await app.openItem(app.getItem('1').id);
+  app.addFile('1.mp4', { sizeBytes: 150, durationMs: 9000 });
+  await app.rescanFolder();
+  app.services.audioAnalyzer.decodeGate.resume();
+  await flushPromises();
+
+  await app.openItem(app.getItem('1').id);
+
+  expect(app.stores.segmentation.getState().sentences).toMatchObject([{ endMs: 9000 }]);
 });
 
 test('a failure marks the item and does not stop the queue', async () => {

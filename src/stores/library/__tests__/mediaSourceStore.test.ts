@@ -55,6 +55,15 @@ describe('opening a linked item', () => {
     expect(app.getItem('cloud')).toMatchObject({ available: true, downloaded: false });
   });
 
+  test('works on a full disk although its renewed bookmark cannot be stored', async () => {
+    const app = await createLinkedFixture();
+    const { database, directoryAccess } = app.services;
+    directoryAccess.grants.set(app.directory.bookmark, { ...app.directory, bookmark: 'renewed' });
+    jest.spyOn(database, 'runStatement').mockRejectedValue(new Error('disk full'));
+
+    expect((await app.openItem(app.getItem('1').id)).status).toBe('ready');
+  });
+
   test('marks a missing file unavailable', async () => {
     const app = await createLinkedFixture();
     app.removeFile('Season 1/1.mp4');
