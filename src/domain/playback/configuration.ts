@@ -8,14 +8,16 @@ import { createPlaybackState, type PlaybackState, type Track } from './state';
 import { pausePlayback, restartPlayback, startPlayback } from './transport';
 import type { PracticeSelection } from './types';
 
-/** Keeps only what outlasts an item. */
-export function unloadItem(state: PlaybackState): PlaybackState {
-  const { nowMs, isFreePlayback } = state;
+/** Keeps only what outlasts an item. A pause that came first overrides `keepsPlaying`. */
+export function unloadItem(state: PlaybackState, keepsPlaying: boolean): PlaybackState {
+  const { nowMs, isFreePlayback, phase } = state;
+  const isUnpaused = isRunning(state) || (phase.kind === 'finished' && phase.shouldContinue);
   const initial = createPlaybackState(state.settings);
   return {
     ...initial,
     nowMs,
     isFreePlayback,
+    phase: { kind: keepsPlaying && isUnpaused ? 'playing' : 'paused' },
     audioFocus: state.audioFocus === 'interrupted' ? 'interrupted' : 'none',
     seek: { ...initial.seek, id: state.seek.id },
   };
@@ -39,9 +41,16 @@ export function loadItem(state: PlaybackState, track: Track, positionMs: number)
   return isRunning(state) ? startPlayback(restored) : restored;
 }
 
+function clearSelection(previous: PlaybackState): PlaybackState {
+  const cleared = { ...previous, selection: null };
+  // The end of a selection is usually not the end of the item.
+  const hasFinishedSelection = previous.selection && previous.phase.kind === 'finished';
+  return hasFinishedSelection ? stopAtSentenceEnd(cleared) : cleared;
+}
+
 function clearEmptySelection(state: PlaybackState): PlaybackState {
   const isEmpty = findAdjacentIndex(state, -1, 1) === null;
-  return isEmpty ? { ...state, selection: null } : state;
+  return isEmpty ? clearSelection(state) : state;
 }
 
 export function changeStars(state: PlaybackState, starTimesMs: readonly number[]): PlaybackState {
@@ -55,7 +64,9 @@ function refreshSentenceRange(state: PlaybackState): PlaybackState {
 
 /** The current sentence keeps its pass and its stop when the edit left its end in place. */
 export function changeTrack(previous: PlaybackState, track: Track): PlaybackState {
-  const state = changeStars({ ...previous, track }, previous.starTimesMs);
+  const playableDurationMs =
+    track.durationMs === previous.track.durationMs ? previous.playableDurationMs : track.durationMs;
+  const state = changeStars({ ...previous, track, playableDurationMs }, previous.starTimesMs);
   const endMs = previous.track.sentences[previous.sentenceIndex]?.endMs ?? 0;
   const indexAtEnd = findSentenceIndex(track.sentences, endMs - 1);
   const previousEndMs = track.sentences[indexAtEnd - 1]?.endMs ?? 0;
@@ -89,12 +100,7 @@ export function changeSelection(
   previous: PlaybackState,
   selection: PracticeSelection | null,
 ): PlaybackState {
-  if (!selection) {
-    const cleared = { ...previous, selection };
-    // The end of a selection is usually not the end of the item.
-    const hasFinishedSelection = previous.selection && previous.phase.kind === 'finished';
-    return hasFinishedSelection ? stopAtSentenceEnd(cleared) : cleared;
-  }
+  if (!selection) return clearSelection(previous);
   const state = clearEmptySelection({ ...previous, selection });
   return state.selection ? restartPlayback(state) : previous;
 }

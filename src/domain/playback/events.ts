@@ -5,7 +5,8 @@ import type { PracticeSelection } from './types';
 
 /** Events that apply with or without a loaded item. */
 type SessionEvent =
-  | { type: 'itemUnloaded' }
+  /** `keepsPlaying`: the item that loads next continues this playback. */
+  | { type: 'itemUnloaded'; keepsPlaying: boolean }
   | { type: 'itemLoaded'; track: Track; positionMs: number }
   | { type: 'playRequested' }
   | { type: 'pauseRequested' }

@@ -65,7 +65,7 @@ function applyItemEvent(state: PlaybackState, event: ItemEvent): PlaybackState {
 function applyEvent(state: PlaybackState, event: PlaybackInput): PlaybackState {
   switch (event.type) {
     case 'itemUnloaded':
-      return unloadItem(state);
+      return unloadItem(state, event.keepsPlaying);
     case 'itemLoaded':
       return loadItem(state, event.track, event.positionMs);
     case 'playRequested':

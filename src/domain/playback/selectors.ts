@@ -4,6 +4,8 @@ import type { PlaybackMode } from './practiceSettings';
 import type { PlaybackState } from './state';
 
 const FAST_FORWARD_RATE = 2;
+/** A smaller difference between the stated and the real duration is an inexact header. */
+const EARLY_END_TOLERANCE_MS = 5000;
 /** A position this close before a stop counts as the stop: no timer is more exact. */
 export const STOP_TOLERANCE_MS = 3;
 
@@ -62,9 +64,14 @@ export function findAdjacentIndex(
   return index !== null && sentences[index].startMs < state.playableDurationMs ? index : null;
 }
 
-/** The end of a starred practice or of playback in Edit does not finish the item. */
-export function isItemFinished(state: PlaybackState): boolean {
-  return state.phase.kind === 'finished' && !state.selection && !state.isFreePlayback;
+/** False in a starred or passage practice and in Edit, which neither finish nor restart the item. */
+export function isPlayingWholeItem(state: PlaybackState): boolean {
+  return !state.selection && !state.isFreePlayback;
+}
+
+/** True when the player ran out of media, as it does when an external drive is disconnected. */
+export function hasEndedEarly(state: PlaybackState): boolean {
+  return state.track.durationMs - state.playableDurationMs > EARLY_END_TOLERANCE_MS;
 }
 
 /** Returns the position to store. It identifies the current sentence, also at a boundary. */

@@ -11,6 +11,8 @@ import {
 } from './selectors';
 import type { PlaybackState } from './state';
 
+const READING_TIME_MS = 1500;
+
 /** Ends the item. A fast-forward from pause does not lead into the next lesson. */
 export function finishPlayback(state: PlaybackState): PlaybackState {
   const mode = getEffectiveMode(state);
@@ -96,17 +98,34 @@ export function completePass(playing: PlaybackState): PlaybackState {
   }
 }
 
-/** Acts on the time and position that have been reached. It runs after every event. */
-export function advancePlayback(state: PlaybackState): PlaybackState {
-  const { phase, sentenceRange } = state;
-  if (phase.kind === 'countdown') {
-    return state.nowMs >= phase.deadlineMs ? playNextStep(state) : state;
-  }
-  if (phase.kind !== 'playing') return state;
+/**
+ * Continuous mode has no pause in which to read a text that appears after listening, so the sentence
+ * counts as heard for its last `READING_TIME_MS`, or for its second half if that is shorter.
+ */
+function markHeardBeforeEnd(state: PlaybackState): PlaybackState {
+  const { sentenceRange, settings } = state;
+  if (!sentenceRange || settings.textVisibility !== 'afterListening') return state;
+  if (getEffectiveMode(state) !== 'continuous') return state;
+  const { startMs, endMs } = sentenceRange;
+  const heardAtMs = Math.max(endMs - READING_TIME_MS, (startMs + endMs) / 2);
+  return state.positionMs >= heardAtMs ? { ...state, hasHeardSentence: true } : state;
+}
+
+function followPosition(state: PlaybackState): PlaybackState {
+  const { sentenceRange } = state;
   if (getArmedStopMs(state) !== null) return hasReachedStop(state) ? completePass(state) : state;
 
   // Only a seek moves back: a player can report a position just before the sentence it sought.
   const hasLeftSentence =
     sentenceRange !== null && state.positionMs >= sentenceRange.endMs - STOP_TOLERANCE_MS;
   return hasLeftSentence && !state.isPastLastSentence ? selectSentenceAtPosition(state) : state;
+}
+
+/** Acts on the time and position that have been reached. It runs after every event. */
+export function advancePlayback(state: PlaybackState): PlaybackState {
+  const { phase } = state;
+  if (phase.kind === 'countdown') {
+    return state.nowMs >= phase.deadlineMs ? playNextStep(state) : state;
+  }
+  return phase.kind === 'playing' ? followPosition(markHeardBeforeEnd(state)) : state;
 }

@@ -70,6 +70,9 @@ export function startPlayback(state: PlaybackState): PlaybackState {
 
 export function pausePlayback(state: PlaybackState): PlaybackState {
   if (state.phase.kind === 'countdown') return stopAtSentenceEnd(state);
+  if (state.phase.kind === 'finished' && state.phase.shouldContinue) {
+    return { ...state, phase: { kind: 'finished', shouldContinue: false } };
+  }
   if (state.phase.kind !== 'playing') return state;
   return { ...state, phase: { kind: 'paused' }, fastForward: null, auditionEndMs: null };
 }

@@ -2,8 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { findNextAvailableItem } from '../../domain/library/itemQueries';
+import { hasNewContent } from '../../domain/library/linkMatching';
 import type { Library, MediaItem } from '../../domain/library/types';
-import { isItemFinished, isRunning } from '../../domain/playback/selectors';
+import { isPlayingWholeItem, isRunning } from '../../domain/playback/selectors';
 import type { Track } from '../../domain/playback/state';
 import type { MediaPlayer } from '../../services/mediaPlayer/MediaPlayer';
 import type { PlaybackController } from './playbackController';
@@ -44,11 +45,15 @@ export function createItemSession(
     savePosition: () => positionSaver?.savePosition(),
   }));
 
-  function unloadItem(itemId: string | null, loadStatus: LoadStatus): void {
+  function unloadItem(
+    itemId: string | null,
+    loadStatus: LoadStatus,
+    { keepsPlaying = false } = {},
+  ): void {
     generation++;
     positionSaver?.stopSaving();
     positionSaver = null;
-    controller.detachPlayer();
+    controller.detachPlayer(keepsPlaying);
     player?.release();
     player = null;
     if (loadStatus !== 'loading') services.audioFocus.releaseFocus();
@@ -74,10 +79,15 @@ export function createItemSession(
   async function loadItem(itemId: string): Promise<void> {
     const loadGeneration = generation;
     const isObsolete = (): boolean => generation !== loadGeneration;
+    const allowSuspension = services.clock.startTimer(LOAD_WAKE_TIMEOUT_MS, () => undefined, {
+      keepProcessAwake: true,
+    });
     try {
       const [source] = await Promise.all([
         mediaSource.getState().openMediaSource(itemId),
         segmentation.getState().loadItem(itemId),
+        // An empty change waits for the queued writes, which can include this item's position.
+        library.getState().commitChange(() => null),
       ]);
       if (isObsolete()) return;
       if (source.status !== 'ready') {
@@ -90,6 +100,8 @@ export function createItemSession(
       if (!isObsolete()) startItem(library.getState().items[itemId], loadingPlayer);
     } catch {
       if (!isObsolete()) unloadItem(itemId, 'unplayable');
+    } finally {
+      allowSuspension();
     }
   }
 
@@ -99,19 +111,23 @@ export function createItemSession(
     const isOpen = openItemId === itemId && (loadStatus === 'loading' || loadStatus === 'ready');
     if (!isOpen) unloadItem(itemId, 'loading');
     if (options?.shouldPlay) controller.dispatchEvent({ type: 'playRequested' });
-    if (isOpen) return;
+    if (!isOpen) await loadItem(itemId);
+  }
 
-    const allowSuspension = services.clock.startTimer(LOAD_WAKE_TIMEOUT_MS, () => undefined, {
-      keepProcessAwake: true,
-    });
-    await loadItem(itemId);
-    allowSuspension();
+  function findNextItem(): MediaItem | null {
+    const { itemId } = session.getState();
+    return itemId === null ? null : findNextAvailableItem(library.getState().items, itemId);
   }
 
   function playNextItem(): void {
-    const { itemId } = session.getState();
-    const nextItem = itemId && findNextAvailableItem(library.getState().items, itemId);
+    const nextItem = findNextItem();
     if (nextItem) void openItem(nextItem.id, { shouldPlay: true });
+  }
+
+  /** Unlike a request to play, this does not undo a pause by the sleep timer during the change. */
+  function switchSource(itemId: string, keepsPlaying: boolean): void {
+    unloadItem(itemId, 'loading', { keepsPlaying });
+    void loadItem(itemId);
   }
 
   function followLibrary(): void {
@@ -126,15 +142,16 @@ export function createItemSession(
     }
   }
 
-  /** When the open linked item becomes a local copy, the player moves to that file. */
-  function reloadImportedCopy(items: Library['items'], previousItems: Library['items']): void {
+  /** A linked item gets another file when a copy is imported or its original is replaced. */
+  function reloadChangedFile(items: Library['items'], previousItems: Library['items']): void {
     const { itemId } = session.getState();
-    if (itemId === null || !previousItems[itemId]?.linked || items[itemId]?.linked !== false)
-      return;
-    const wasRunning = isRunning(controller.getState());
-    unloadItem(itemId, 'loading');
-    if (wasRunning) controller.dispatchEvent({ type: 'playRequested' });
-    void loadItem(itemId);
+    if (itemId === null) return;
+    const item = items[itemId];
+    const previousItem = previousItems[itemId];
+    if (!item || !previousItem?.linked) return;
+    if (!item.linked || hasNewContent(previousItem, item.sizeBytes)) {
+      switchSource(itemId, isRunning(controller.getState()));
+    }
   }
 
   function continueWithNextItem(): void {
@@ -143,13 +160,15 @@ export function createItemSession(
     if (phase === handledPhase) return;
     handledPhase = phase;
     const shouldContinue =
-      phase.kind === 'finished' && phase.shouldContinue && isItemFinished(state);
-    if (shouldContinue && settings.getState().settings.playNextLesson) playNextItem();
+      phase.kind === 'finished' && phase.shouldContinue && isPlayingWholeItem(state);
+    if (!shouldContinue || !settings.getState().settings.playNextLesson) return;
+    const nextItem = findNextItem();
+    if (nextItem) switchSource(nextItem.id, true);
   }
 
   controller.addStateListener(continueWithNextItem);
   library.subscribe(followLibrary);
-  library.subscribe(({ items }, previous) => reloadImportedCopy(items, previous.items));
+  library.subscribe(({ items }, previous) => reloadChangedFile(items, previous.items));
   segmentation.subscribe(followLibrary);
   return session;
 }

@@ -16,7 +16,8 @@ export interface PlaybackController {
   dispatchEvent(input: PlaybackInput): void;
   /** Takes a loaded player. It stays attached until `detachPlayer`, which does not release it. */
   attachPlayer(player: MediaPlayer): void;
-  detachPlayer(): void;
+  /** `keepsPlaying`: the item that loads next continues this playback. */
+  detachPlayer(keepsPlaying: boolean): void;
   setVolume(volume: number): void;
   isLimitReached(): boolean;
   /** `listener` runs before each event, so an event that it dispatches takes effect first. */
@@ -115,8 +116,8 @@ export function createPlaybackController(dependencies: BaseDependencies): Playba
       player.setVolume(volume);
       removePlayerListener = player.addListener(handlePlayerEvent);
     },
-    detachPlayer() {
-      dispatchEvent({ type: 'itemUnloaded' });
+    detachPlayer(keepsPlaying) {
+      dispatchEvent({ type: 'itemUnloaded', keepsPlaying });
       removePlayerListener?.();
       player = null;
     },

@@ -1,4 +1,9 @@
-import { getResumePositionMs, isItemFinished } from '../../domain/playback/selectors';
+import { findContinueItem } from '../../domain/library/itemQueries';
+import {
+  getResumePositionMs,
+  hasEndedEarly,
+  isPlayingWholeItem,
+} from '../../domain/playback/selectors';
 import type { PlaybackState } from '../../domain/playback/state';
 import type { PlayerDependencies } from './PlayerDependencies';
 import type { PlaybackController } from './playbackController';
@@ -19,6 +24,9 @@ export function startPositionSaver(
 ): PositionSaver {
   const { appLifecycle, clock } = services;
   const restoreSeekId = controller.getState().seek.id;
+  const latestPlayedAt = findContinueItem(library.getState().items)?.lastPlayedAt;
+  /** Keeps this item the last one played when the wall clock has been set back. */
+  const minimumTimestampMs = latestPlayedAt ? Date.parse(latestPlayedAt) + 1 : 0;
   let previous = controller.getState();
   let hasPlayed = false;
   let savedAtMs = -Infinity;
@@ -29,13 +37,14 @@ export function startPositionSaver(
     const hasMoved = state.seek.id !== restoreSeekId;
     if (!state.isLoaded || (!hasPlayed && !hasMoved)) return;
     savedAtMs = state.nowMs;
-    const timestamp = new Date(clock.getWallTimeMs()).toISOString();
+    const timestamp = new Date(Math.max(clock.getWallTimeMs(), minimumTimestampMs)).toISOString();
+    const isFinished = state.phase.kind === 'finished' && !hasEndedEarly(state);
     library
       .getState()
       .updateItem(itemId, {
         lastPositionMs: getResumePositionMs(state),
         lastSentenceIndex: Math.max(0, state.sentenceIndex),
-        finishedAt: isItemFinished(state) ? timestamp : null,
+        ...(isPlayingWholeItem(state) && { finishedAt: isFinished ? timestamp : null }),
         ...(hasPlayed && { lastPlayedAt: timestamp }),
       })
       // The next save repeats this one, and a toast every 5 s would help nobody.

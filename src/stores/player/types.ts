@@ -31,7 +31,10 @@ export interface PlaybackSnapshot {
   isRunning: boolean;
   /** -1 without sentences. At a stop or countdown it is the sentence just heard. */
   sentenceIndex: number;
-  /** Whether the current sentence has played to its end since it became current. */
+  /**
+   * Whether the current sentence has played to its end since it became current. For text that
+   * appears after listening, continuous mode sets it early enough for the text to be read.
+   */
   hasHeardSentence: boolean;
   /** 1-based; always 1 outside loop mode. */
   loopPass: number;

@@ -1,3 +1,4 @@
+import { findContinueItem } from '../../../domain/library/itemQueries';
 import { addTestItem } from '../../../test-utils/addTestItem';
 import {
   createEvenSentences,
@@ -41,6 +42,32 @@ test('playing makes the item the last one played', async () => {
   const { getItem } = await createPlayingFixture();
 
   expect(getItem().lastPlayedAt).toBe('2027-01-01T12:00:00.000Z');
+});
+
+test('playing makes the item the last one played after the wall clock was set back', async () => {
+  const fixture = await createPlayingFixture();
+  const { id } = await addTestItem(fixture);
+  await fixture.actions.openItem(id);
+  fixture.clock.shiftWallTime(-3_600_000);
+
+  fixture.actions.startPlayback();
+  await flushPromises();
+
+  expect(findContinueItem(fixture.stores.library.getState().items).id).toBe(id);
+});
+
+test('an item keeps its progress when its player ends long before the media does', async () => {
+  const { clock, getPlayer, relaunchApp } = await createPlayingFixture({
+    mode: 'continuous',
+    item: { sentences },
+  });
+  await clock.advanceTime(5000);
+  await getPlayer().reportEvent({ type: 'ended' });
+  await flushPromises();
+
+  const { getState } = await relaunchApp();
+
+  expect(getState().sentenceIndex).toBe(2);
 });
 
 test('nothing is saved before the restore seek has finished', async () => {
@@ -102,6 +129,20 @@ describe('a finished item', () => {
     await flushPromises();
 
     expect(getItem().finishedAt).toBe(item.finishedAt);
+  });
+
+  test.each([
+    ['Edit', ({ actions }) => actions.setFreePlayback(true)],
+    ['passage practice', ({ actions }) => actions.startPassagePractice(0, 1)],
+  ])('stays finished during %s', async (_name, act) => {
+    const fixture = await createPlayingFixture({ mode: 'continuous' });
+    await fixture.clock.advanceTime(7000);
+
+    act(fixture);
+    fixture.actions.savePosition();
+    await flushPromises();
+
+    expect(fixture.getItem().finishedAt).not.toBeNull();
   });
 
   test('is in progress again once it plays', async () => {

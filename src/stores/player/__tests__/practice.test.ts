@@ -67,6 +67,17 @@ describe('starred practice', () => {
     expect(getState().sentenceIndex).toBe(4);
   });
 
+  test('removing its last star at its end does not finish the item', async () => {
+    const { actions, clock, getItem, stores } = await createStarredFixture();
+    await clock.advanceTime(30_000);
+
+    [1, 3].forEach(stores.stars.getState().toggleStar);
+    actions.savePosition();
+    await clock.advanceTime(0);
+
+    expect(getItem().finishedAt).toBeNull();
+  });
+
   test('ends when the last star is removed', async () => {
     const { getState, stores } = await createStarredFixture();
 
@@ -238,5 +249,39 @@ describe('hands-free options', () => {
     await clock.advanceTime(5000);
 
     expect(listHeardRanges(getPlayer())).toEqual([[2000, 4000]]);
+  });
+});
+
+describe('text after listening in continuous mode', () => {
+  const settings = { mode: 'continuous', textVisibility: 'afterListening' };
+
+  test.each([
+    ['for the last 1.5 s of a long sentence', 6000, 4500],
+    ['for the second half of a short sentence', 2000, 1000],
+  ])('appears %s', async (_name, durationMs, expectedMs) => {
+    const item = { sentences: createEvenSentences(2, durationMs) };
+    const { clock, getState } = await createPlayingFixture({ ...settings, item });
+
+    await clock.advanceTime(expectedMs - 50);
+    expect(getState().hasHeardSentence).toBe(false);
+    await clock.advanceTime(50);
+    expect(getState().hasHeardSentence).toBe(true);
+  });
+
+  test('is hidden again for the next sentence', async () => {
+    const { clock, getState } = await createPlayingFixture(settings);
+
+    await clock.advanceTime(2100);
+
+    expect(getState()).toMatchObject({ sentenceIndex: 1, hasHeardSentence: false });
+  });
+
+  test('appears during a passage too', async () => {
+    const { actions, clock, getState } = await createPlaybackFixture(settings);
+
+    actions.startPassagePractice(0, 1);
+    await clock.advanceTime(1500);
+
+    expect(getState().hasHeardSentence).toBe(true);
   });
 });

@@ -85,6 +85,19 @@ test('the timer survives an item change', async () => {
   expect(fixture.getPlayer().positionMs).toBe(1000);
 });
 
+test('an expiry during the change to the next lesson leaves it paused', async () => {
+  const fixture = await createSleepFixture(MINUTE_MS, { mode: 'continuous' });
+  const { id } = await addTestItem(fixture, { sentences: createEvenSentences(3) });
+  await fixture.clock.advanceTime(100);
+  jest
+    .spyOn(fixture.getPlayer(), 'release')
+    .mockImplementation(() => fixture.clock.shiftWallTime(MINUTE_MS));
+
+  await fixture.clock.advanceTime(7000);
+
+  expect(fixture.getState()).toMatchObject({ itemId: id, isRunning: false });
+});
+
 test('a cancelled timer does not pause', async () => {
   const { clock, getPlayer, stores } = await createSleepFixture(1000);
 
