@@ -61,6 +61,8 @@ export async function toggleFolder(page: Page, name: string): Promise<void> {
 }
 
 export async function submitName(page: Page, name: string): Promise<void> {
+  // The field takes the focus when its sheet has slid in.
+  await expect(page.getByRole('textbox')).toBeFocused();
   await page.getByRole('textbox').fill(name);
   await getButton(page, /^(Create|Save)$/).tap();
 }

@@ -21,6 +21,7 @@ import { SAMPLES } from '../support/samples';
 import type { ScreenState } from '../support/screenState';
 import { pressFinger } from '../support/touch';
 
+const LIFT_DURATION_MS = 900;
 const { cafe, station, market } = SAMPLES;
 
 async function addProgress(page: Page): Promise<void> {
@@ -107,6 +108,7 @@ export const libraryStates: ScreenState[] = [
     appOptions: { seed: 'none' },
     async reachState(page) {
       await linkDirectory(page, 'Films', ['Amélie.wav', 'Roma.wav']);
+      await getRow(page, 'Roma').getByText('0:09').waitFor();
       await page.evaluate(() => sayback.externalDrive.setConnected(false));
       await reloadApp(page);
       await toggleFolder(page, 'Films');
@@ -152,7 +154,8 @@ export const libraryStates: ScreenState[] = [
       await runRowAction(page, cafe.folderName, 'Reorder lessons');
       await page.getByRole('dialog').waitFor({ state: 'detached' });
       const finger = await pressFinger(page, page.getByTestId('reorder-handle').first());
-      await finger.moveBy({ y: 90 });
+      await page.waitForTimeout(LIFT_DURATION_MS);
+      await finger.moveBy({ y: 100 });
     },
   },
 ];
