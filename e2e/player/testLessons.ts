@@ -1,8 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getButton, getRow, waitForSheetsToClose } from '../library/libraryScreen';
 import { MINUTE_MS } from '../support/controls';
 import { createWave } from '../support/createWave';
-import { openLesson } from './playerPage';
+import { createDirectory, pickDirectory } from '../support/files';
+import { expectSentence, openLesson } from './playerPage';
 
 interface TestLesson {
   title: string;
@@ -49,3 +51,14 @@ export const LONG_TEXT =
   'Longtemps, le samedi matin, je suis allée au marché avant tout le monde, quand les étals sont encore pleins et que les marchands ont le temps de bavarder. '
     .repeat(4)
     .trim();
+
+/** Needs an empty Library. The file is the café lesson, encoded by ffmpeg with `-q:a 8`. */
+export async function openLinkedVariableBitrateLesson(page: Page) {
+  const directory = createDirectory('Course', [`${__dirname}/variableBitrate.mp3`]);
+  await pickDirectory(getButton(page, 'Link Folder'), directory);
+  await expect(getRow(page, 'Course')).toContainText('Linked');
+  await waitForSheetsToClose(page);
+  await openLesson(page, 'variableBitrate');
+  await expect(getButton(page, /Import a copy$/)).toBeVisible();
+  await expectSentence(page, 1);
+}

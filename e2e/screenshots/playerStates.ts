@@ -16,7 +16,12 @@ import {
   selectPreset,
   tapLesson,
 } from '../player/playerPage';
-import { LONG_TEXT, openLessonWithText, openNewLesson } from '../player/testLessons';
+import {
+  LONG_TEXT,
+  openLessonWithText,
+  openLinkedVariableBitrateLesson,
+  openNewLesson,
+} from '../player/testLessons';
 import { advanceClock, DAY_MS, MINUTE_MS, setFaults } from '../support/controls';
 import { SAMPLES } from '../support/samples';
 import type { ScreenState } from '../support/screenState';
@@ -268,6 +273,11 @@ export const playerStates: ScreenState[] = [
       await getButton(page, 'Play').tap();
       await expect(getText(page, 'Your turn')).toBeVisible();
     },
+  },
+  {
+    name: 'player-inexact-seek',
+    appOptions: { seed: 'none' },
+    reachState: (page) => openLinkedVariableBitrateLesson(page),
   },
   {
     name: 'player-limit-reached',

@@ -6,15 +6,25 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../hooks/useServices';
 import { useAppStore } from '../../hooks/useStores';
+import { InexactSeekNotice } from './InexactSeekNotice';
 import { NoticeBanner } from './NoticeBanner';
 import type { OpenSheet } from './sheets/PlayerSheet';
 
+interface PlayerNoticeProps {
+  itemId: string;
+  openSheet: OpenSheet;
+}
+
 /** The most important notice that applies, if any. */
-export function PlayerNotice({ openSheet }: { openSheet: OpenSheet }): ReactElement | null {
+export function PlayerNotice({ itemId, openSheet }: PlayerNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const services = useServices();
   const isLimitReached = useAppStore('playback', (state) => state.isLimitReached);
   const areNotificationsRefused = useAppStore('playback', (state) => state.areNotificationsRefused);
+  const isSeekingInexact = useAppStore(
+    'library',
+    ({ items }) => items[itemId]?.linked && items[itemId].seekAccuracy === 'inexact',
+  );
   const requestFullAccess = useAppStore('paywall', (state) => state.requestFullAccess);
   const { settings, updateSettings } = useAppStore('settings', (state) => state);
 
@@ -28,6 +38,7 @@ export function PlayerNotice({ openSheet }: { openSheet: OpenSheet }): ReactElem
       />
     );
   }
+  if (isSeekingInexact) return <InexactSeekNotice itemId={itemId} />;
   if (areNotificationsRefused && !settings.hasSeenNotificationNotice) {
     const dismissNotice = (): void => updateSettings({ hasSeenNotificationNotice: true });
     return (

@@ -89,7 +89,7 @@ export function PortraitLayout({
               onPress={() => navigation.navigate('Edit')}
             />
           </PlayerHeader>
-          <PlayerNotice openSheet={openSheet} />
+          <PlayerNotice itemId={item.id} openSheet={openSheet} />
         </FadingView>
         <AnimatedContainer style={[styles.stage, stageStyle]}>
           {hasVideo ? (
