@@ -27,26 +27,30 @@ export function createRecordingCapture(
   let activeTarget: RecordingTarget | null = null;
   let cancelTimeout: CancelTimer | undefined;
 
-  async function prepareRecorder(): Promise<boolean> {
+  /** Resolves to whether the recording has started. */
+  async function startRecorder(): Promise<boolean> {
     const isGranted = await audioRecorder.requestPermission();
     store.setState({ isMicrophoneRefused: !isGranted });
     if (!isGranted || !activeTarget) return false;
     await audioRecorder.startRecording();
-    if (activeTarget) return true;
-    await audioRecorder.stopRecording().then(files.discardAudio, () => undefined);
-    return false;
+    if (!activeTarget) {
+      await audioRecorder.stopRecording().then(files.discardAudio, () => undefined);
+      return false;
+    }
+    // No await may separate the check above from this state, or `stopCapture` would miss both.
+    cancelTimeout = clock.startTimer(MAXIMUM_RECORDING_MS, () => void stopCapture());
+    store.setState({ activity: { kind: 'recording', startedAtMs: clock.getMonotonicTimeMs() } });
+    return true;
   }
 
   async function startCapture(target: RecordingTarget): Promise<void> {
     activeTarget = target;
     store.setState({ activity: { kind: 'preparing' } });
-    const hasStarted = await prepareRecorder().catch(() => {
+    const hasStarted = await startRecorder().catch(() => {
       toast.getState().showToast({ kind: 'error', message: t('playback.recordingStartFailed') });
       return false;
     });
-    if (!hasStarted) return store.setState({ activity: { kind: 'idle' } });
-    store.setState({ activity: { kind: 'recording', startedAtMs: clock.getMonotonicTimeMs() } });
-    cancelTimeout = clock.startTimer(MAXIMUM_RECORDING_MS, () => void stopCapture());
+    if (!hasStarted) store.setState({ activity: { kind: 'idle' } });
   }
 
   async function stopCapture(): Promise<void> {

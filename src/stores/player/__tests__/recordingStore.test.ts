@@ -131,6 +131,20 @@ describe('recording', () => {
     expect(getRecordingState().activity.kind).toBe('idle');
   });
 
+  test.each([1, 2, 3, 4])(
+    'leaves the microphone off when it is stopped %s microtasks into its start',
+    async (microtaskCount) => {
+      const { recorder, services } = await createRecordingFixture();
+
+      void recorder.startRecording();
+      for (let index = 0; index < microtaskCount; index++) await Promise.resolve();
+      await recorder.stopRecording();
+      await flushPromises();
+
+      expect(services.audioRecorder.isRecording).toBe(false);
+    },
+  );
+
   test('reports a refused microphone', async () => {
     const { getRecordingState, recorder, services } = await createRecordingFixture();
     services.audioRecorder.requestPermission.mockResolvedValue(false);
