@@ -5,11 +5,14 @@ import { expect, test } from '../support/fixture';
 import { SAMPLES } from '../support/samples';
 
 test('check 12: in airplane mode import, segmentation and playback work with no outside request', async ({
+  allowConsoleMessage,
   baseURL,
   context,
   page,
   openApp,
 }) => {
+  // Chromium itself asks for the tab's icon.
+  allowConsoleMessage(/\/favicon\.ico$/);
   const requestedUrls: string[] = [];
   context.on('request', (request) => requestedUrls.push(request.url()));
   await openApp({ seed: 'none', faults: { billing: 'offline' } });

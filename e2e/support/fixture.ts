@@ -24,7 +24,8 @@ export const test = baseTest.extend<Fixtures>({
       const messages: string[] = [];
       page.on('pageerror', (error) => messages.push(error.stack ?? error.message));
       page.on('console', (message) => {
-        if (['error', 'warning'].includes(message.type())) messages.push(message.text());
+        if (!['error', 'warning'].includes(message.type())) return;
+        messages.push(`${message.text()}\n${message.location().url}`);
       });
 
       await provide((pattern) => allowedPatterns.push(pattern));
