@@ -2,7 +2,7 @@ import type { Unsubscribe } from '../../utils/eventEmitter';
 
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled';
 
-export interface PurchaseOptions {
+interface PurchaseOptions {
   /** Called when the store's own sheet takes over. Time spent there is not a slow store. */
   onStoreSheetPresented?: () => void;
 }

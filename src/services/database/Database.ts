@@ -1,4 +1,4 @@
-export type SqlValue = string | number | null | Uint8Array;
+type SqlValue = string | number | null | Uint8Array;
 
 /** One SQLite connection. Parameters bind to `?` placeholders in order. */
 export interface Database {

@@ -8,7 +8,7 @@ export interface ExternalFile {
   isTemporaryCopy: boolean;
 }
 
-export interface StoredFile {
+interface StoredFile {
   relativePath: string;
   sizeBytes: number;
 }
