@@ -11,13 +11,13 @@ import type { PracticeSelection } from './types';
 /** Keeps only what outlasts an item. A pause that came first overrides `keepsPlaying`. */
 export function unloadItem(state: PlaybackState, keepsPlaying: boolean): PlaybackState {
   const { nowMs, isFreePlayback, phase } = state;
-  const isUnpaused = isRunning(state) || (phase.kind === 'finished' && phase.shouldContinue);
+  const isContinuing = isRunning(state) || (phase.kind === 'finished' && phase.shouldContinue);
   const initial = createPlaybackState(state.settings);
   return {
     ...initial,
     nowMs,
     isFreePlayback,
-    phase: { kind: keepsPlaying && isUnpaused ? 'playing' : 'paused' },
+    phase: { kind: keepsPlaying && isContinuing ? 'playing' : 'paused' },
     audioFocus: state.audioFocus === 'interrupted' ? 'interrupted' : 'none',
     seek: { ...initial.seek, id: state.seek.id },
   };
