@@ -11,10 +11,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { clamp } from '../../utils/clamp';
+import { createAdjustableProps } from './adjustableProps';
 
 const THUMB_SIZE = 20;
 const TRACK_HEIGHT = 4;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface SliderTrackProps {
   label: string;
@@ -74,15 +74,10 @@ export function SliderTrack({
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
       <View
-        accessible
-        role="slider"
-        aria-label={label}
-        aria-valuetext={valueText}
+        {...createAdjustableProps(label, valueText, (direction) => {
+          if (!isDisabled) onStep(direction);
+        })}
         aria-disabled={isDisabled}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => {
-          if (!isDisabled) onStep(nativeEvent.actionName === 'increment' ? 1 : -1);
-        }}
         onLayout={({ nativeEvent }) => travelWidth.set(nativeEvent.layout.width - THUMB_SIZE)}
         style={[styles.touchArea, isDisabled && styles.disabled]}
       >

@@ -16,7 +16,7 @@ import { createStyleHook } from '../../../theme/theme';
 import { clamp } from '../../../utils/clamp';
 import { formatPreciseTime } from '../../../utils/format';
 import { Icon } from '../../ui/Icon';
-import { createAdjustableProps } from './adjustableProps';
+import { createAdjustableProps } from '../../ui/adjustableProps';
 import { convertTimeToX, type Projection } from './projection';
 
 const KNOB_SIZE = 24;

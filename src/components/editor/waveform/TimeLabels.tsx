@@ -6,7 +6,7 @@ import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { useAppStore } from '../../../hooks/useStores';
 import { formatPreciseTime, formatTime } from '../../../utils/format';
 import { useRestingCursor } from '../useRestingCursor';
-import { createAdjustableProps } from './adjustableProps';
+import { createAdjustableProps } from '../../ui/adjustableProps';
 import { AnimatedLabel } from './AnimatedLabel';
 import type { Projection } from './projection';
 

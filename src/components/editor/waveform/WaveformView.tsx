@@ -9,7 +9,7 @@ import type { Sentence, Waveform } from '../../../domain/segmentation/types';
 import { usePlaybackPosition } from '../../../hooks/usePlaybackPosition';
 import { useAppStore, useStores } from '../../../hooks/useStores';
 import { useCurrentSentenceIndex } from '../useCurrentSentenceIndex';
-import { createAdjustableProps } from './adjustableProps';
+import { createAdjustableProps } from '../../ui/adjustableProps';
 import { BoundaryHandle } from './BoundaryHandle';
 import { CursorLine } from './CursorLine';
 import { createSentenceEdges } from './markerLayout';
