@@ -15,8 +15,3 @@ export function createNativeEmitter() {
     removeAllListeners: () => subscriptions.clear(),
   };
 }
-
-/** Resolves after every promise callback that is already pending. */
-export function waitForPendingPromises() {
-  return new Promise((resolve) => setImmediate(resolve));
-}

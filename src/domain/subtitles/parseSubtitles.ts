@@ -5,8 +5,6 @@ import { removeRollingRepeats } from './removeRollingRepeats';
 import { stripMarkup } from './stripMarkup';
 import type { Cue, SubtitleError, SubtitleResult } from './types';
 
-export type { SubtitleError, SubtitleResult };
-
 export const MAX_SUBTITLE_BYTES = 10 * 1024 * 1024;
 
 function createFileError(cause: SubtitleError['cause']): SubtitleResult {

@@ -2,6 +2,7 @@ import { detectSentences } from '../../domain/segmentation/detectSentences';
 import type { MediaItem } from '../../domain/library/types';
 import type { DetectionSettings, Sentence, Waveform } from '../../domain/segmentation/types';
 import type { Clock } from '../../services/clock/Clock';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 
 /** Detects the sentences of `item` from its stored peaks, yielding to the event loop. */
 export function detectItemSentences(
@@ -11,6 +12,5 @@ export function detectItemSentences(
   settings: DetectionSettings,
 ): Promise<Sentence[]> {
   const durationMs = item.durationMs ?? waveform.peaks.length * waveform.bucketMs;
-  const yieldControl = (): Promise<void> => new Promise((resolve) => clock.startTimer(0, resolve));
-  return detectSentences(waveform, durationMs, settings, yieldControl);
+  return detectSentences(waveform, durationMs, settings, () => yieldToEventLoop(clock));
 }

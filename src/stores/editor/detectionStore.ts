@@ -120,7 +120,8 @@ export function createDetectionStore(
         message: t('editor.detection.replaceMessage', { count }),
         confirmLabel: t('editor.replace'),
       }));
-    if (!isConfirmed) return false;
+    // A rescan can replace a linked file, and so its waveform, while the dialog is open.
+    if (!isConfirmed || segmentation.getState().waveform !== input.waveform) return false;
 
     const changes = { ...getSettings(input), sentences, segSource: 'auto' as const };
     const isSaved = await revisions.getState().saveRevision(itemId, () => changes);

@@ -3,8 +3,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Connection } from '../../database/connection';
 import { readSentences } from '../../database/sentenceRepository';
 import { readWaveform } from '../../database/waveformRepository';
-import { planSentenceReplacement } from '../../domain/library/planSentences';
-import type { ItemChanges, MediaItem } from '../../domain/library/types';
 import type { Sentence, Waveform } from '../../domain/segmentation/types';
 import type { LibraryStore } from './libraryStore';
 
@@ -19,15 +17,6 @@ interface OpenContent {
 interface SegmentationState extends OpenContent {
   /** Makes `itemId` the open item. Of overlapping calls, only the last takes effect. */
   loadItem(itemId: string): Promise<void>;
-  /**
-   * Saves in one transaction, and sets `segStatus` to `ready`, `sentenceCount` and
-   * `lastSentenceIndex`. Does nothing for a deleted item. Rejects when the write fails.
-   */
-  replaceSentences(
-    itemId: string,
-    sentences: Sentence[],
-    itemChanges: ItemChanges & Pick<MediaItem, 'segSource'>,
-  ): Promise<void>;
   /** Reads the stored waveform of any item, open or not. */
   readWaveform(itemId: string): Promise<Waveform | null>;
 }
@@ -54,13 +43,6 @@ export function createSegmentationStore(
       }));
       if (requestedItemId === itemId)
         set(itemId in library.getState().items ? content : NO_CONTENT);
-    },
-    async replaceSentences(itemId, sentences, itemChanges) {
-      await library
-        .getState()
-        .commitChange((current) =>
-          planSentenceReplacement(current, itemId, sentences, itemChanges),
-        );
     },
     readWaveform: (itemId) => connection.runQuery((database) => readWaveform(database, itemId)),
   }));

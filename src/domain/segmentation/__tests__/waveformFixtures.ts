@@ -2,7 +2,7 @@ import { convertDbfsToLevel } from '../levelScale';
 
 const BUCKET_MS = 20;
 
-export const createSpan = (durationMs, dbfs) =>
+const createSpan = (durationMs, dbfs) =>
   Array(durationMs / BUCKET_MS).fill(Math.round(convertDbfsToLevel(dbfs)));
 export const createSpeech = (durationMs, dbfs = -20) => createSpan(durationMs, dbfs);
 export const createPause = (durationMs, dbfs = -60) => createSpan(durationMs, dbfs);

@@ -1,5 +1,5 @@
 import { StoreBilling } from '../../../../modules/store-billing';
-import { waitForPendingPromises } from '../../../test-utils/createNativeEmitter';
+import { flushPromises } from '../../../test-utils/FakeClock';
 import { createStoreBilling } from '../createStoreBilling';
 
 jest.mock('../../../../modules/store-billing', () => ({
@@ -85,7 +85,7 @@ test.each([
   setOwnership(ownership);
 
   StoreBilling.emitEvent('onPurchasesChanged');
-  await waitForPendingPromises();
+  await flushPromises();
 
   expect(listener.mock.calls).toEqual(expectedCalls);
 });

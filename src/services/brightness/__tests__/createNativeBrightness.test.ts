@@ -5,7 +5,7 @@ import {
 } from 'expo-brightness';
 import { AppState, Platform } from 'react-native';
 
-import { waitForPendingPromises } from '../../../test-utils/createNativeEmitter';
+import { flushPromises } from '../../../test-utils/FakeClock';
 import { createNativeBrightness } from '../createNativeBrightness';
 
 jest.mock('expo-brightness', () => ({
@@ -44,7 +44,7 @@ test('iOS restores the level from before the first change', async () => {
   brightness.setBrightness(0.9);
 
   brightness.restoreBrightness();
-  await waitForPendingPromises();
+  await flushPromises();
 
   expect(device.level).toBe(ORIGINAL_LEVEL);
 });
@@ -55,14 +55,14 @@ test('iOS restores the level when the app becomes inactive', async () => {
   brightness.setBrightness(0.8);
 
   handleAppState('inactive');
-  await waitForPendingPromises();
+  await flushPromises();
 
   expect(device.level).toBe(ORIGINAL_LEVEL);
 });
 
 test('iOS leaves an unchanged level alone', async () => {
   createFixture('ios').brightness.restoreBrightness();
-  await waitForPendingPromises();
+  await flushPromises();
 
   expect(setBrightnessAsync).not.toHaveBeenCalled();
 });

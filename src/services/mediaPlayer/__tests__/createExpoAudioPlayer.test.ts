@@ -1,10 +1,8 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 
-import {
-  createNativeEmitter,
-  waitForPendingPromises,
-} from '../../../test-utils/createNativeEmitter';
+import { createNativeEmitter } from '../../../test-utils/createNativeEmitter';
+import { flushPromises } from '../../../test-utils/FakeClock';
 import { createExpoAudioPlayer } from '../createExpoAudioPlayer';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
@@ -42,7 +40,7 @@ function createFixture() {
 async function createLoadingFixture() {
   const fixture = createFixture();
   const load = fixture.player.loadSource('file:///lesson.mp3');
-  await waitForPendingPromises();
+  await flushPromises();
   return { ...fixture, load };
 }
 
@@ -87,7 +85,7 @@ test('loading does not resolve while the source is not ready', async () => {
   load.then(onLoaded);
 
   emitStatus({ isLoaded: false });
-  await waitForPendingPromises();
+  await flushPromises();
 
   expect(onLoaded).not.toHaveBeenCalled();
 });
@@ -188,7 +186,7 @@ test('a start that the audio session refuses is reported as a failure', async ()
   });
 
   player.startPlayback();
-  await waitForPendingPromises();
+  await flushPromises();
 
   expect(events).toEqual([{ type: 'failed', message: 'Error: Session activation failed' }]);
 });

@@ -5,7 +5,7 @@ import notifee, {
   EventType,
 } from '@notifee/react-native';
 
-import { waitForPendingPromises } from '../../../test-utils/createNativeEmitter';
+import { flushPromises } from '../../../test-utils/FakeClock';
 import { createForegroundService } from '../createForegroundService';
 import { NOW_PLAYING_INFO } from './nowPlayingInfo';
 
@@ -33,7 +33,7 @@ afterEach(() => {
 async function showUpdates(...updates) {
   const service = createForegroundService(jest.fn());
   updates.forEach((update) => service.showNowPlaying({ ...NOW_PLAYING_INFO, ...update }));
-  await waitForPendingPromises();
+  await flushPromises();
   return jest.mocked(notifee.displayNotification).mock.calls.map(([notification]) => notification);
 }
 
@@ -91,7 +91,7 @@ test('clearing stops the service only after the pending update', async () => {
 
   service.showNowPlaying(NOW_PLAYING_INFO);
   service.clearNowPlaying();
-  await waitForPendingPromises();
+  await flushPromises();
 
   expect(callNames).toEqual(['display', 'stop']);
 });
@@ -120,11 +120,11 @@ test('an unchanged notification is posted again after the permission is granted'
     .mockResolvedValue({ authorizationStatus: AuthorizationStatus.AUTHORIZED });
   const service = createForegroundService(jest.fn());
   service.showNowPlaying(NOW_PLAYING_INFO);
-  await waitForPendingPromises();
+  await flushPromises();
 
   await service.requestPermission();
   service.showNowPlaying(NOW_PLAYING_INFO);
-  await waitForPendingPromises();
+  await flushPromises();
 
   expect(notifee.displayNotification).toHaveBeenCalledTimes(2);
 });

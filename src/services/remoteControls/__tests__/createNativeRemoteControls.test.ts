@@ -1,8 +1,7 @@
 import { Platform } from 'react-native';
 
 import { PlaybackSession } from '../../../../modules/playback-session';
-import { waitForPendingPromises } from '../../../test-utils/createNativeEmitter';
-import { FakeClock } from '../../../test-utils/FakeClock';
+import { flushPromises, FakeClock } from '../../../test-utils/FakeClock';
 import { createNativeRemoteControls } from '../createNativeRemoteControls';
 import { NOW_PLAYING_INFO } from './nowPlayingInfo';
 
@@ -100,7 +99,7 @@ test('Android passes an update made during startup to the foreground service', a
   const { controls, service } = createAndroidFixture();
 
   controls.showNowPlaying(NOW_PLAYING_INFO);
-  await waitForPendingPromises();
+  await flushPromises();
 
   expect(service.showNowPlaying).toHaveBeenCalledWith(NOW_PLAYING_INFO);
 });

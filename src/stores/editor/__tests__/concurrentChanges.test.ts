@@ -1,5 +1,6 @@
 import { flushPromises } from '../../../test-utils/FakeClock';
 import { createTestWaveform } from '../../../test-utils/FakeFileSystem';
+import { replaceSentences } from '../../../test-utils/replaceSentences';
 import { createEditorFixture, CUES, SENTENCES, VTT_TEXT } from './createEditorFixture';
 
 async function createAnalyzingFixture() {
@@ -94,9 +95,25 @@ test('subtitles attached from the Import sheet cannot be overwritten by an undo'
   const { addBoundaryAt, revisions, stores, itemId, readStoredSentences } =
     await createEditorFixture();
   await addBoundaryAt(1000);
-  await stores.segmentation.getState().replaceSentences(itemId, CUES, { segSource: 'subtitle' });
+  await replaceSentences(stores, itemId, CUES, { segSource: 'subtitle' });
 
   await revisions.undoRevision();
+
+  expect(await readStoredSentences()).toEqual(CUES);
+});
+
+test('Re-detect is dropped when the waveform is replaced while it asks', async () => {
+  const { stores, itemId, readStoredSentences } = await createEditorFixture();
+  await replaceSentences(stores, itemId, CUES, { segSource: 'subtitle' });
+  stores.dialog.setState({
+    async requestConfirmation() {
+      const contents = [{ itemId, waveform: createTestWaveform(6000) }];
+      await stores.library.getState().commitChange(() => ({ contents }));
+      return true;
+    },
+  });
+
+  await stores.detection.getState().redetectItem();
 
   expect(await readStoredSentences()).toEqual(CUES);
 });

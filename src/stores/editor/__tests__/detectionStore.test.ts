@@ -1,5 +1,6 @@
 import { flushPromises } from '../../../test-utils/FakeClock';
 import { createTestWaveform } from '../../../test-utils/FakeFileSystem';
+import { replaceSentences } from '../../../test-utils/replaceSentences';
 import { selectPreviewSentences } from '../detectionStore';
 import { createEditorFixture, CUES, SENTENCES } from './createEditorFixture';
 
@@ -130,7 +131,7 @@ describe('Apply to folder', () => {
     const { id } = await addItem();
     const application = detection.redetectFolder();
     await flushPromises();
-    await stores.segmentation.getState().replaceSentences(id, CUES, { segSource: 'subtitle' });
+    await replaceSentences(stores, id, CUES, { segSource: 'subtitle' });
 
     await answerDialog(application, true);
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { flushPromises } from '../../../test-utils/FakeClock';
+import { replaceSentences } from '../../../test-utils/replaceSentences';
 import { createEditorFixture, CUES, SENTENCES } from './createEditorFixture';
 
 const listStarts = (sentences) => sentences.map((sentence) => sentence.startMs);
@@ -85,7 +86,7 @@ describe('sentence text', () => {
 
   test('is refused when the sentence was replaced during typing', async () => {
     const { editor, stores, itemId } = await createEditorFixture();
-    await stores.segmentation.getState().replaceSentences(itemId, CUES, { segSource: 'subtitle' });
+    await replaceSentences(stores, itemId, CUES, { segSource: 'subtitle' });
 
     expect(await editor.saveSentenceText(SENTENCES[1], 'Salut')).toBe(false);
   });

@@ -2,6 +2,7 @@ import { createLibraryFixture } from '../../../test-utils/createLibraryFixture';
 import { createLinkedFixture } from '../../../test-utils/createLinkedFixture';
 import { flushPromises } from '../../../test-utils/FakeClock';
 import { createTestWaveform } from '../../../test-utils/FakeFileSystem';
+import { replaceSentences } from '../../../test-utils/replaceSentences';
 import { getAnalysisStatus } from '../analysisStore';
 
 const CUES = [{ startMs: 500, endMs: 900, text: 'Hola.' }];
@@ -14,9 +15,7 @@ async function importPaused(files) {
     ...app,
     getStatus: (title) => getAnalysisStatus(app.stores.analysis.getState(), app.getItem(title).id),
     replaceSentences: (title, segSource) =>
-      app.stores.segmentation
-        .getState()
-        .replaceSentences(app.getItem(title).id, CUES, { segSource }),
+      replaceSentences(app.stores, app.getItem(title).id, CUES, { segSource }),
     async finishAnalysis() {
       app.services.audioAnalyzer.decodeGate.resume();
       await flushPromises();

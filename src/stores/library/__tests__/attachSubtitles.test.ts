@@ -1,6 +1,7 @@
 import { TRIAL_DURATION_MS } from '../../../test-utils/createAppFixture';
 import { createLibraryFixture, SUBTITLE_TEXT } from '../../../test-utils/createLibraryFixture';
 import { flushPromises } from '../../../test-utils/FakeClock';
+import { replaceSentences } from '../../../test-utils/replaceSentences';
 import { describeSubtitleError } from '../describeSubtitleError';
 
 const SUBTITLES = { text: SUBTITLE_TEXT };
@@ -14,9 +15,7 @@ async function createFixture(files) {
     attachAll: app.stores.fileImport.getState().attachAllSubtitles,
     getEntry: (name) => app.getEntries().find((entry) => entry.file.name === name),
     editItem: (title, segSource = 'manual') =>
-      app.stores.segmentation
-        .getState()
-        .replaceSentences(app.getItem(title).id, MANUAL_SENTENCES, { segSource }),
+      replaceSentences(app.stores, app.getItem(title).id, MANUAL_SENTENCES, { segSource }),
   };
 }
 

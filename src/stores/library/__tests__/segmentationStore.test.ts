@@ -1,5 +1,6 @@
 import { addTestItem } from '../../../test-utils/addTestItem';
 import { createAppFixture } from '../../../test-utils/createAppFixture';
+import { replaceSentences } from '../../../test-utils/replaceSentences';
 
 const FIRST_SENTENCES = [{ startMs: 0, endMs: 4000, text: 'Bonjour.' }];
 const SECOND_SENTENCES = [
@@ -34,26 +35,24 @@ test('the last of overlapping loads wins', async () => {
 });
 
 test('a replacement that overlaps a load reaches the open content', async () => {
-  const { segmentation, first } = await createFixture();
-  const { loadItem, replaceSentences } = segmentation.getState();
+  const { stores, segmentation, first } = await createFixture();
+  const { loadItem } = segmentation.getState();
 
   await Promise.all([
-    replaceSentences(first.id, SECOND_SENTENCES, { segSource: 'manual' }),
+    replaceSentences(stores, first.id, SECOND_SENTENCES, { segSource: 'manual' }),
     loadItem(first.id),
   ]);
 
   expect(segmentation.getState().sentences).toEqual(SECOND_SENTENCES);
 });
 
-test('replaceSentences saves the derived item fields', async () => {
-  const { services, segmentation, first } = await createFixture();
+test('replacing sentences saves the derived item fields', async () => {
+  const { stores, services, first } = await createFixture();
 
-  await segmentation
-    .getState()
-    .replaceSentences(first.id, SECOND_SENTENCES, { segSource: 'manual' });
+  await replaceSentences(stores, first.id, SECOND_SENTENCES, { segSource: 'manual' });
 
-  const { stores } = await createAppFixture(services);
-  expect(stores.library.getState().items[first.id]).toEqual({
+  const nextLaunch = await createAppFixture(services);
+  expect(nextLaunch.stores.library.getState().items[first.id]).toEqual({
     ...first,
     segSource: 'manual',
     sentenceCount: 2,
@@ -61,32 +60,30 @@ test('replaceSentences saves the derived item fields', async () => {
   });
 });
 
-test('replaceSentences is one transaction', async () => {
-  const { services, segmentation, first } = await createFixture();
+test('replacing sentences is one transaction', async () => {
+  const { stores, services, first } = await createFixture();
   services.database.statements.length = 0;
 
-  await segmentation
-    .getState()
-    .replaceSentences(first.id, SECOND_SENTENCES, { segSource: 'manual' });
+  await replaceSentences(stores, first.id, SECOND_SENTENCES, { segSource: 'manual' });
 
   expect(services.database.statements.filter((sql) => sql === 'COMMIT')).toHaveLength(1);
 });
 
 test('replacing the sentences of another item leaves the open content alone', async () => {
-  const { segmentation, first, second } = await createFixture();
+  const { stores, segmentation, first, second } = await createFixture();
   await segmentation.getState().loadItem(first.id);
 
-  await segmentation.getState().replaceSentences(second.id, [], { segSource: 'auto' });
+  await replaceSentences(stores, second.id, [], { segSource: 'auto' });
 
   expect(segmentation.getState().sentences).toEqual(FIRST_SENTENCES);
 });
 
 test('a failed write leaves the open content unchanged', async () => {
-  const { services, segmentation, first } = await createFixture();
+  const { stores, services, segmentation, first } = await createFixture();
   await segmentation.getState().loadItem(first.id);
   jest.spyOn(services.database, 'runStatement').mockRejectedValueOnce(new Error('disk full'));
 
-  const replacement = segmentation.getState().replaceSentences(first.id, [], { segSource: 'auto' });
+  const replacement = replaceSentences(stores, first.id, [], { segSource: 'auto' });
 
   await expect(replacement).rejects.toThrow('disk full');
   expect(segmentation.getState().sentences).toEqual(FIRST_SENTENCES);

@@ -6,6 +6,7 @@ import {
   freezeJavaScriptTimers,
 } from '../../../test-utils/createPlaybackFixture';
 import { createTestWaveform } from '../../../test-utils/FakeFileSystem';
+import { replaceSentences } from '../../../test-utils/replaceSentences';
 
 freezeJavaScriptTimers();
 
@@ -68,17 +69,15 @@ describe('a playing linked item', () => {
 });
 
 describe('edits to the playing item', () => {
-  function replaceSentences({ stores, itemId }, rangesMs) {
-    return stores.segmentation
-      .getState()
-      .replaceSentences(itemId, createSentences(rangesMs), { segSource: 'manual' });
+  function saveRanges({ stores, itemId }, rangesMs) {
+    return replaceSentences(stores, itemId, createSentences(rangesMs), { segSource: 'manual' });
   }
 
   test('a new boundary ahead becomes the stop', async () => {
     const fixture = await createPlayingFixture({ mode: 'pauseAtEnd' });
     await fixture.clock.advanceTime(500);
 
-    await replaceSentences(fixture, [
+    await saveRanges(fixture, [
       [0, 1200],
       [1200, 2000],
       [2000, 6000],
@@ -91,7 +90,7 @@ describe('edits to the playing item', () => {
   test('a deleted boundary no longer stops playback', async () => {
     const fixture = await createPlayingFixture({ mode: 'pauseAtEnd' });
 
-    await replaceSentences(fixture, [
+    await saveRanges(fixture, [
       [0, 4000],
       [4000, 6000],
     ]);
@@ -104,7 +103,7 @@ describe('edits to the playing item', () => {
     const fixture = await createPlayingFixture();
     await fixture.clock.advanceTime(2500);
 
-    await replaceSentences(fixture, [
+    await saveRanges(fixture, [
       [0, 2000],
       [2000, 6000],
     ]);
@@ -116,7 +115,7 @@ describe('edits to the playing item', () => {
     const fixture = await createPlayingFixture({ mode: 'pauseAtEnd' });
     await fixture.clock.advanceTime(2500);
 
-    await replaceSentences(fixture, [
+    await saveRanges(fixture, [
       [0, 4000],
       [4000, 6000],
     ]);

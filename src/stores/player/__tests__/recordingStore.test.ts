@@ -5,6 +5,7 @@ import {
   freezeJavaScriptTimers,
 } from '../../../test-utils/createPlaybackFixture';
 import { flushPromises } from '../../../test-utils/FakeClock';
+import { replaceSentences } from '../../../test-utils/replaceSentences';
 
 freezeJavaScriptTimers();
 
@@ -165,7 +166,7 @@ describe('recording', () => {
       [0, 200],
       [1200, 3000],
     ]);
-    await stores.segmentation.getState().replaceSentences(itemId, cues, { segSource: 'subtitle' });
+    await replaceSentences(stores, itemId, cues, { segSource: 'subtitle' });
 
     expect(getRecordingState().recordedIndices).toEqual([1]);
   });

@@ -5,20 +5,21 @@ import {
   createSentences,
 } from '../../../test-utils/createPlaybackFixture';
 import { flushPromises } from '../../../test-utils/FakeClock';
+import { replaceSentences } from '../../../test-utils/replaceSentences';
 
 /** The second of three sentences, from 2 s to 4 s, is starred. */
 async function createStarFixture() {
   const fixture = await createPlaybackFixture();
-  const { stars, segmentation } = fixture.stores;
+  const { stars } = fixture.stores;
   stars.getState().toggleStar(1);
   await flushPromises();
   return {
     ...fixture,
     getStars: stars.getState,
-    replaceSentences: (rangesMs) =>
-      segmentation
-        .getState()
-        .replaceSentences(fixture.itemId, createSentences(rangesMs), { segSource: 'manual' }),
+    saveRanges: (rangesMs) =>
+      replaceSentences(fixture.stores, fixture.itemId, createSentences(rangesMs), {
+        segSource: 'manual',
+      }),
   };
 }
 
@@ -86,19 +87,19 @@ test.each([
     [1],
   ],
 ])('a star follows its time through %s', async (_name, rangesMs, expectedIndices) => {
-  const { getStars, replaceSentences } = await createStarFixture();
+  const { getStars, saveRanges } = await createStarFixture();
 
-  await replaceSentences(rangesMs);
+  await saveRanges(rangesMs);
 
   expect(getStars().starredIndices).toEqual(expectedIndices);
 });
 
 test('undoing a merge restores both stars', async () => {
-  const { getStars, replaceSentences } = await createStarFixture();
+  const { getStars, saveRanges } = await createStarFixture();
   getStars().toggleStar(2);
-  await replaceSentences([[0, 6000]]);
+  await saveRanges([[0, 6000]]);
 
-  await replaceSentences([
+  await saveRanges([
     [0, 2000],
     [2000, 4000],
     [4000, 6000],
@@ -108,9 +109,9 @@ test('undoing a merge restores both stars', async () => {
 });
 
 test('one tap removes all stars of a merged sentence', async () => {
-  const { getStars, replaceSentences } = await createStarFixture();
+  const { getStars, saveRanges } = await createStarFixture();
   getStars().toggleStar(2);
-  await replaceSentences([[0, 6000]]);
+  await saveRanges([[0, 6000]]);
 
   getStars().toggleStar(0);
 
