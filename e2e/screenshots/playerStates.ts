@@ -66,7 +66,7 @@ async function reachCountdown(page: Page, title: string) {
 }
 
 /** Keeps the level indicator up, which otherwise leaves a second after the gesture. */
-async function reachLevelIndicator(page: Page, x: number) {
+async function reachLevelIndicator(page: Page, x: number, distanceY: number) {
   await page.evaluate(() => {
     const startTimeout = globalThis.setTimeout;
     Object.assign(globalThis, {
@@ -74,7 +74,7 @@ async function reachLevelIndicator(page: Page, x: number) {
         delayMs === 1000 ? 0 : startTimeout(callback, delayMs),
     });
   });
-  await swipe(page, await getGesturePoint(page, x), { y: 70 });
+  await swipe(page, await getGesturePoint(page, x), { y: distanceY });
   await expect(page.getByRole('status')).toBeVisible();
 }
 
@@ -196,14 +196,14 @@ export const playerStates: ScreenState[] = [
     orientation: 'landscape',
     async reachState(page) {
       await openLesson(page, train.title);
-      await reachLevelIndicator(page, 0.25);
+      await reachLevelIndicator(page, 0.25, -30);
     },
   },
   {
     name: 'player-volume',
     async reachState(page) {
       await openLesson(page, market.title);
-      await reachLevelIndicator(page, 0.75);
+      await reachLevelIndicator(page, 0.75, 70);
     },
   },
   {

@@ -105,7 +105,7 @@ export function PortraitLayout({
           <GestureFeedback
             feedback={isSwipeFeedback ? null : feedback}
             level={shownLevel}
-            top={hasVideo ? 12 : 2}
+            top={hasVideo ? 12 : -6}
           />
         </AnimatedContainer>
         <FadingView isVisible={areControlsVisible} onLayout={onPanelLayout}>

@@ -18,6 +18,9 @@ import { SentenceList } from './SentenceList';
 import { SentenceListFooter } from './SentenceListFooter';
 import { SentenceListHeader } from './SentenceListHeader';
 
+/** Indexed by the number of passage ends that have been chosen. */
+const PASSAGE_INSTRUCTIONS = ['chooseFirst', 'chooseLast', 'chooseAgain'] as const;
+
 interface SentenceListSheetProps {
   onClose: () => void;
 }
@@ -72,11 +75,7 @@ function SentenceBrowser({ onClose }: SentenceListSheetProps): ReactElement {
         {passageDraft ? (
           <View style={styles.instruction}>
             <AppText variant="bodyStrong" color="accentText" aria-live="polite">
-              {t(
-                passageDraft.length === 1
-                  ? 'player.sentenceList.chooseLast'
-                  : 'player.sentenceList.chooseFirst',
-              )}
+              {t(`player.sentenceList.${PASSAGE_INSTRUCTIONS[passageDraft.length]}`)}
             </AppText>
           </View>
         ) : (

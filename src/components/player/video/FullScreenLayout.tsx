@@ -144,8 +144,7 @@ const styles = StyleSheet.create({
   finishedPanel: {
     minWidth: 260,
     maxWidth: 360,
-    paddingHorizontal: 10,
-    paddingVertical: 4,
+    padding: 10,
     borderRadius: RADII.sentenceCard,
     backgroundColor: VIDEO_COLORS.scrim,
   },
