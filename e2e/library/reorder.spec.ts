@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { reloadApp } from '../support/app';
 import { setFaults } from '../support/controls';
 import { expect, test } from '../support/fixture';
-import { drag } from '../support/touch';
+import { drag, pressFinger } from '../support/touch';
 import { addLargeLibrary } from './largeLibrary';
 import { getButton, getRowTitles, runRowAction, waitForSheetsToClose } from './libraryScreen';
 
@@ -37,6 +37,17 @@ test('a dragged lesson keeps its position after a reload', async ({ page }) => {
   await reloadApp(page);
 
   await expect.poll(() => getRowTitles(page)).toEqual(['Course 1', ...expectedTitles]);
+});
+
+test('the handle drags without a long press', async ({ page }) => {
+  await openReorderView(page, 3);
+
+  const finger = await pressFinger(page, page.getByTestId('reorder-handle').first());
+  await finger.moveBy({ y: 80 });
+
+  await expect
+    .poll(() => getRowTitles(page, 'reorder-row'))
+    .toEqual(['Track 1.2', 'Track 1.1', 'Track 1.3']);
 });
 
 test('an arrow button moves a lesson by one position', async ({ page }) => {
