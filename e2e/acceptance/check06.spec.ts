@@ -1,5 +1,11 @@
 import { recordLabels, recordSentenceNumbers } from '../player/history';
-import { expectSentence, getGesturePoint, openLesson, selectMode } from '../player/playerPage';
+import {
+  expectSentence,
+  getGesturePoint,
+  openLesson,
+  selectMode,
+  swipeWithoutFling,
+} from '../player/playerPage';
 import { expect, test } from '../support/fixture';
 import { SAMPLES } from '../support/samples';
 import { swipe } from '../support/touch';
@@ -15,7 +21,7 @@ test('check 6: a swipe changes the sentence in pause-at-end mode but not in cont
   const getSentenceNumbers = await recordSentenceNumbers(page);
 
   await selectMode(page, 'Continuous');
-  await swipe(page, point, { x: -180 });
+  await swipeWithoutFling(page, point, { x: -180 });
 
   await expect.poll(getFeedbackLabels).toEqual(['Swiping is off in Continuous mode']);
   await expectSentence(page, 1);

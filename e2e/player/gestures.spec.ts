@@ -15,6 +15,7 @@ import {
   openLesson,
   playFromSentenceList,
   selectMode,
+  swipeWithoutFling,
 } from './playerPage';
 
 test.beforeEach(async ({ page, openApp }) => {
@@ -104,12 +105,8 @@ test.describe('after a swipe down on the left half', () => {
   const getBrightness = async (page: Page) => (await getDeviceState(page)).brightness;
 
   test.beforeEach(async ({ page }) => {
-    const finger = await pressFinger(page, await getGesturePoint(page, 0.25), 2);
-    await finger.moveBy({ y: 140 });
+    await swipeWithoutFling(page, await getGesturePoint(page, 0.25), { y: 140 });
     await expect.poll(async () => (await getBrightness(page)) ?? 1).toBeLessThan(0.5);
-    // Chromium drops a tap that follows a fling, so the finger comes to rest first.
-    await page.waitForTimeout(200);
-    await finger.release();
   });
 
   test('leaving the Player restores the brightness', async ({ page }) => {

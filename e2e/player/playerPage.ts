@@ -2,7 +2,9 @@ import { expect, type Page } from '@playwright/test';
 
 import { getButton, getRow, waitForSheetsToClose } from '../library/libraryScreen';
 import { getPlayers } from '../support/controls';
-import { getPoint } from '../support/touch';
+import { getPoint, pressFinger } from '../support/touch';
+
+const FINGER_REST_MS = 200;
 
 type ModeName = 'Continuous' | 'Pause at end' | 'Interval' | 'Loop';
 
@@ -26,6 +28,18 @@ export function getFeedback(page: Page, name: string) {
 /** A point of the gesture area that is on the card and on no control. `x` is in 0..1. */
 export function getGesturePoint(page: Page, x = 0.5) {
   return getPoint(page.getByRole('group', { name: 'Player gestures' }), { x, y: 0.42 });
+}
+
+/** Stops the finger before lifting it, because Chromium drops a tap that follows a fling. */
+export async function swipeWithoutFling(
+  page: Page,
+  start: { x: number; y: number },
+  offset: { x?: number; y?: number },
+) {
+  const finger = await pressFinger(page, start, 2);
+  await finger.moveBy(offset);
+  await page.waitForTimeout(FINGER_REST_MS);
+  await finger.release();
 }
 
 /** The media player of the open lesson. */
