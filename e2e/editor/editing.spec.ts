@@ -17,7 +17,7 @@ import {
   tapInSheet,
   tapWaveform,
 } from './editScreen';
-import { importLesson } from './generatedLessons';
+import { importGeneratedLesson } from './generatedLessons';
 
 test.describe('an automatically split lesson', () => {
   test.beforeEach(async ({ page, openApp }) => {
@@ -152,7 +152,7 @@ test.describe('a lesson with subtitles', () => {
 
 test('Retry after a failed analysis shows the waveform', async ({ page, openApp }) => {
   await openApp({ seed: 'none', faults: { analysis: 'failed' } });
-  await importLesson(page, 'Lesson', 12_000);
+  await importGeneratedLesson(page, 'Lesson', 12_000);
   await openEditScreen(page, 'Lesson');
   await setFaults(page, { analysis: 'none' });
 
@@ -163,7 +163,7 @@ test('Retry after a failed analysis shows the waveform', async ({ page, openApp 
 
 test('audio without sound says that no speech was found', async ({ page, openApp }) => {
   await openApp({ seed: 'none' });
-  await importLesson(page, 'Silence', 12_000, 'silence');
+  await importGeneratedLesson(page, 'Silence', 12_000, 'silence');
 
   await openEditScreen(page, 'Silence');
 

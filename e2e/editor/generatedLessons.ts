@@ -12,7 +12,7 @@ const PERIOD_MS = 3000;
  * Imports a lesson of `durationMs`, a multiple of 3 s, without waiting for its analysis. The page
  * repeats one period of the audio, because sending two hours of it would take longer than the test.
  */
-export async function importLesson(
+export async function importGeneratedLesson(
   page: Page,
   title: string,
   durationMs: number,

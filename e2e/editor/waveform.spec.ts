@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { reloadApp } from '../support/app';
 import { expect, test } from '../support/fixture';
+import { countCommits, installCommitCounter } from '../support/reactCommits';
 import { SAMPLES } from '../support/samples';
 import { getPoint, pinch, pressFinger, tap } from '../support/touch';
 import {
@@ -16,26 +17,11 @@ import {
 } from './editScreen';
 import {
   countEditElements,
-  importLesson,
+  importGeneratedLesson,
   TWO_HOURS_MS,
   TWO_MINUTES_MS,
   waitForAnalysis,
 } from './generatedLessons';
-
-/** Returns a function that reads how often React has committed since this call. */
-async function startCountingCommits(page: Page) {
-  const counter = await page.evaluateHandle(() => {
-    const hook = globalThis.__REACT_DEVTOOLS_GLOBAL_HOOK__;
-    const { onCommitFiberRoot } = hook;
-    const state = { commitCount: 0 };
-    hook.onCommitFiberRoot = (...parameters) => {
-      state.commitCount++;
-      return onCommitFiberRoot.apply(hook, parameters);
-    };
-    return state;
-  });
-  return () => counter.evaluate((state) => state.commitCount);
-}
 
 async function tapOverview(page: Page, fraction: number) {
   await tap(page, await getPoint(page.getByTestId('waveform-overview'), { x: fraction }));
@@ -73,9 +59,10 @@ test.describe('a 2-minute lesson', () => {
 test.describe('a 2-hour lesson', () => {
   test.beforeEach(async ({ page, openApp }) => {
     test.slow();
+    await installCommitCounter(page);
     await openApp({ seed: 'none' });
-    await importLesson(page, 'Short', TWO_MINUTES_MS);
-    await importLesson(page, 'Long', TWO_HOURS_MS);
+    await importGeneratedLesson(page, 'Short', TWO_MINUTES_MS);
+    await importGeneratedLesson(page, 'Long', TWO_HOURS_MS);
     await waitForAnalysis(page);
   });
 
@@ -98,16 +85,14 @@ test.describe('a 2-hour lesson', () => {
   test('pans without rendering a component', async ({ page }) => {
     await openEditScreen(page, 'Long');
     await expect(getButton(page, 'Re-detect · 2,400')).toBeVisible();
-    const readCommitCount = await startCountingCommits(page);
-    await selectFirstBoundary(page);
+    const selectionCommitCount = await countCommits(page, () => selectFirstBoundary(page));
     const finger = await pressFinger(page, await getPoint(getWaveform(page), { x: 0.95 }), 40);
     await finger.moveBy({ x: -20 });
-    const commitCountBeforePan = await readCommitCount();
 
-    await finger.moveBy({ x: -280 });
+    const panCommitCount = await countCommits(page, () => finger.moveBy({ x: -280 }));
 
     expect(await readWindowSeconds(page, 'start')).toBeGreaterThan(5);
-    expect(commitCountBeforePan).toBeGreaterThan(0);
-    expect(await readCommitCount()).toBe(commitCountBeforePan);
+    expect(selectionCommitCount).toBeGreaterThan(0);
+    expect(panCommitCount).toBe(0);
   });
 });

@@ -9,7 +9,7 @@ import {
   setSlider,
   tapInSheet,
 } from '../editor/editScreen';
-import { importLesson } from '../editor/generatedLessons';
+import { importGeneratedLesson } from '../editor/generatedLessons';
 import { BROKEN_SRT } from '../editor/subtitleFiles';
 import { advanceClock, DAY_MS } from '../support/controls';
 import { chooseFiles } from '../support/files';
@@ -24,7 +24,7 @@ async function openMarketLesson(page: Page): Promise<void> {
 }
 
 async function openNewLesson(page: Page, content: 'tones' | 'silence'): Promise<void> {
-  await importLesson(page, 'Track 17', LESSON_DURATION_MS, content);
+  await importGeneratedLesson(page, 'Track 17', LESSON_DURATION_MS, content);
   await openEditScreen(page, 'Track 17');
 }
 
