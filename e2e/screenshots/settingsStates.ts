@@ -41,13 +41,10 @@ export const settingsStates: ScreenState[] = [
     },
   },
   {
-    name: 'settings-end',
+    name: 'settings-full-height',
+    viewport: { width: 360, height: 1300 },
     isMainScreen: true,
-    async reachState(page) {
-      await openSettings(page);
-      await page.mouse.move(190, 400);
-      await page.mouse.wheel(0, 2000);
-    },
+    reachState: openSettings,
   },
   {
     name: 'settings-mode-sheet',

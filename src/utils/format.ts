@@ -1,3 +1,12 @@
+import i18next from 'i18next';
+
+function formatDecimal(value: number, digitCount: number): string {
+  return value.toLocaleString(i18next.language, {
+    minimumFractionDigits: digitCount,
+    maximumFractionDigits: digitCount,
+  });
+}
+
 function padTwoDigits(value: number): string {
   'worklet';
   return String(value).padStart(2, '0');
@@ -21,7 +30,7 @@ export function formatPreciseTime(timeMs: number): string {
 
 /** "0.85×". */
 export function formatSpeed(speed: number): string {
-  return `${speed.toFixed(2)}×`;
+  return `${formatDecimal(speed, 2)}×`;
 }
 
 /** "×3". */
@@ -32,7 +41,7 @@ export function formatLoopCount(loopCount: number): string {
 /** "840 KB", "4.2 MB", "180 MB" or "1.5 GB", in the decimal units that phones show. */
 export function formatByteCount(byteCount: number): string {
   if (byteCount < 999_500) return `${Math.round(byteCount / 1e3)} KB`;
-  if (byteCount < 9_950_000) return `${(byteCount / 1e6).toFixed(1)} MB`;
+  if (byteCount < 9_950_000) return `${formatDecimal(byteCount / 1e6, 1)} MB`;
   if (byteCount < 999_500_000) return `${Math.round(byteCount / 1e6)} MB`;
-  return `${(byteCount / 1e9).toFixed(1)} GB`;
+  return `${formatDecimal(byteCount / 1e9, 1)} GB`;
 }

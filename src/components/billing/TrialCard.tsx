@@ -81,7 +81,7 @@ const useStyles = createStyleHook((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: 8,
+    gap: 8,
   },
   buyButton: { minWidth: 112 },
   days: { flexDirection: 'row', gap: 4 },

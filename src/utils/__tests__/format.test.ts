@@ -1,4 +1,7 @@
-import { formatByteCount, formatPreciseTime, formatTime } from '../format';
+import { initializeI18n } from '../../i18n/initializeI18n';
+import { formatByteCount, formatPreciseTime, formatSpeed, formatTime } from '../format';
+
+beforeEach(() => initializeI18n('en'));
 
 test.each([
   [0, '0:00'],
@@ -23,4 +26,10 @@ test.each([
   [999_999_999, '1.0 GB'],
 ])('formatByteCount(%d) is %s', (byteCount, expectedText) => {
   expect(formatByteCount(byteCount)).toBe(expectedText);
+});
+
+test("a speed has the decimal separator of the app's language", () => {
+  initializeI18n('es');
+
+  expect(formatSpeed(0.85)).toBe('0,85×');
 });
