@@ -17,7 +17,8 @@ const READING_TIME_MS = 1500;
 export function finishPlayback(state: PlaybackState): PlaybackState {
   const mode = getEffectiveMode(state);
   const wasRunning = state.fastForward?.wasRunning ?? true;
-  const shouldContinue = wasRunning && (mode === 'continuous' || mode === 'interval');
+  const isHandsFree = mode === 'loop' ? state.settings.handsFreeLoop : mode !== 'pauseAtEnd';
+  const shouldContinue = wasRunning && isHandsFree;
   return {
     ...state,
     phase: { kind: 'finished', shouldContinue },

@@ -193,6 +193,20 @@ describe('the end of an item', () => {
     expect(fixture.getPlayer().heardSpans).toEqual([{ startMs: 0, endMs: 500, rate: 1 }]);
   });
 
+  test('the next item follows the last pass of a hands-free loop', async () => {
+    const fixture = await createPlaybackFixture({
+      mode: 'loop',
+      loopCount: 2,
+      handsFreeLoop: true,
+    });
+    const { id } = await addNextItem(fixture);
+
+    fixture.actions.playSentence(2);
+    await fixture.clock.advanceTime(10_500);
+
+    expect(fixture.getState()).toMatchObject({ itemId: id, isRunning: true });
+  });
+
   test.each([
     [
       'in pause-at-end mode',
