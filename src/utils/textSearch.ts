@@ -15,3 +15,9 @@ export function createTextMatcher(query: string): (text: string) => boolean {
     return words.every((word) => foldedText.includes(word));
   };
 }
+
+/** Returns a predicate for texts that contain the words of `query` in a row. */
+export function createPhraseMatcher(query: string): (text: string) => boolean {
+  const phrase = foldSearchText(query).trim().replace(/\s+/g, ' ');
+  return (text) => foldSearchText(text).includes(phrase);
+}

@@ -3,9 +3,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listVisibleRows } from '../../domain/library/libraryRows';
+import { listAllItems, searchItems } from '../../domain/library/itemQueries';
 import { SCREEN_PADDING } from '../../theme/metrics';
-import { createTextMatcher } from '../../utils/textSearch';
 import { MEDIA_ICONS } from '../library/mediaIcons';
 import { NoMatchState } from '../library/NoMatchState';
 import { SheetList } from '../library/sheets/SheetList';
@@ -27,14 +26,7 @@ export function ItemPickerSheet({ fileName, onPick, onClose }: ItemPickerSheetPr
   const { t } = useTranslation();
   const outline = useLibraryOutline();
   const [query, setQuery] = useState('');
-  const allItems = useMemo(
-    () =>
-      listVisibleRows(outline, new Set(Object.keys(outline.folders))).flatMap((row) =>
-        row.kind === 'item' ? [row.item] : [],
-      ),
-    [outline],
-  );
-  const isMatch = createTextMatcher(query);
+  const allItems = useMemo(() => listAllItems(outline), [outline]);
 
   return (
     <Sheet height="88%" onClose={onClose}>
@@ -54,7 +46,7 @@ export function ItemPickerSheet({ fileName, onPick, onClose }: ItemPickerSheetPr
         )}
       </View>
       <SheetList
-        data={allItems.filter((item) => isMatch(item.title))}
+        data={query.trim() === '' ? allItems : searchItems(outline, query)}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
           <OptionRow

@@ -1,4 +1,6 @@
-import { createTextMatcher } from '../../utils/textSearch';
+import { createPhraseMatcher, createTextMatcher } from '../../utils/textSearch';
+import { listFolderPath } from './folderTree';
+import { listVisibleRows } from './libraryRows';
 import { compareSortIndexes } from './ordering';
 import type { Library, MediaItem } from './types';
 
@@ -29,15 +31,31 @@ export function findContinueItem(items: Items): MediaItem | null {
   return latestItem;
 }
 
-/** The items whose title contains every word of `query`, by folder and then in display order. */
-export function searchItems({ folders, items }: Library, query: string): MediaItem[] {
+/** Every item, in the order of the tree. */
+export function listAllItems(library: Library): MediaItem[] {
+  return listVisibleRows(library, new Set(Object.keys(library.folders))).flatMap((row) =>
+    row.kind === 'item' ? [row.item] : [],
+  );
+}
+
+/**
+ * The items whose folder path and title contain every word of `query`. Matches of the title alone
+ * come first, then those of the whole phrase, so "Unit 3 Track 2" leads "Unit 2 Track 3".
+ */
+export function searchItems(library: Library, query: string): MediaItem[] {
   if (query.trim() === '') return [];
-  const matchesQuery = createTextMatcher(query);
-  return Object.values(items)
-    .filter((item) => matchesQuery(item.title))
-    .sort(
-      (left, right) =>
-        compareSortIndexes(folders[left.folderId], folders[right.folderId]) ||
-        compareSortIndexes(left, right),
-    );
+  const matchesWords = createTextMatcher(query);
+  const matchesPhrase = createPhraseMatcher(query);
+  const titleMatches: MediaItem[] = [];
+  const phraseMatches: MediaItem[] = [];
+  const wordMatches: MediaItem[] = [];
+  for (const item of listAllItems(library)) {
+    const folderNames = listFolderPath(library.folders, item.folderId).map(({ name }) => name);
+    const pathText = [...folderNames, item.title].join(' ');
+    if (!matchesWords(pathText)) continue;
+    if (matchesWords(item.title)) titleMatches.push(item);
+    else if (matchesPhrase(pathText)) phraseMatches.push(item);
+    else wordMatches.push(item);
+  }
+  return [...titleMatches, ...phraseMatches, ...wordMatches];
 }

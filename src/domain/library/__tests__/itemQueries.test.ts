@@ -51,3 +51,36 @@ test.each([
 
   expect(searchItems(library, query).map((item) => item.title)).toEqual(titles);
 });
+
+describe('searchItems in a course whose units repeat their titles', () => {
+  const library = createTestLibrary({
+    folders: [
+      { id: 'French' },
+      { id: 'Unit 2', parentId: 'French' },
+      { id: 'Unit 3', parentId: 'French' },
+      { id: 'Spanish', sortIndex: 1 },
+    ],
+    items: [
+      { id: 'spanish', title: 'Track 2', folderId: 'Spanish' },
+      { id: 'unit2track3', title: 'Track 3', folderId: 'Unit 2' },
+      { id: 'unit3track2', title: 'Track 2', folderId: 'Unit 3' },
+    ],
+  });
+  const searchIds = (query) => searchItems(library, query).map((item) => item.id);
+
+  test('matches the name of any enclosing folder', () => {
+    expect(searchIds('french')).toEqual(['unit2track3', 'unit3track2']);
+  });
+
+  test('lists a title match before a folder match', () => {
+    expect(searchIds('2')).toEqual(['unit3track2', 'spanish', 'unit2track3']);
+  });
+
+  test('lists a phrase match before a match of separate words', () => {
+    expect(searchIds('unit 3 track 2')).toEqual(['unit3track2', 'unit2track3']);
+  });
+
+  test('lists the results in the order of the tree', () => {
+    expect(searchIds('track')).toEqual(['unit2track3', 'unit3track2', 'spanish']);
+  });
+});
