@@ -22,6 +22,15 @@ test('Attach makes the cues of a matching file the sentences', async ({ page }) 
   await expect(getRow(page, 'lesson1')).toContainText('2 sentences');
 });
 
+test('an offer names the folder of its lesson', async ({ page }) => {
+  await importFiles(page, [
+    createLesson('lesson1.wav'),
+    { name: 'lesson1.srt', content: VALID_SUBTITLES },
+  ]);
+
+  await expect(getEntry(page, 'lesson1.srt')).toContainText('Subtitles for lesson1 · My lessons');
+});
+
 test('Attach all attaches every offered file', async ({ page }) => {
   await importFiles(
     page,

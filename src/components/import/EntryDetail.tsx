@@ -64,6 +64,8 @@ export function EntryDetail({ entry }: { entry: ImportEntry }): ReactElement {
   const item = useAppStore('library', (state) =>
     'itemId' in entry ? state.items[entry.itemId] : undefined,
   );
+  // The units of a course often repeat their titles.
+  const folderName = useAppStore('library', (state) => item && state.folders[item.folderId]?.name);
 
   switch (entry.status) {
     case 'copying':
@@ -80,7 +82,9 @@ export function EntryDetail({ entry }: { entry: ImportEntry }): ReactElement {
         <StatusText
           text={
             item
-              ? t(`import.entry.${entry.status}`, { title: item.title })
+              ? t(`import.entry.${entry.status}`, { title: item.title }) +
+                METADATA_SEPARATOR +
+                folderName
               : t('import.entry.subtitleUnmatched')
           }
         />
