@@ -89,13 +89,19 @@ export function createImportStore(dependencies: LibraryDependencies): ImportStor
 
   function reportBackgroundCompletion(): void {
     const {
+      entries,
       entryIds,
       statusCounts: { imported, cancelled },
     } = store.getState();
-    if (imported > 0)
+    const { items } = library.getState();
+    // The learner can delete an imported item while the other files are being copied.
+    const count = [...entries.values()].filter(
+      (entry) => entry.status === 'imported' && entry.itemId in items,
+    ).length;
+    if (count > 0)
       toast
         .getState()
-        .showToast({ kind: 'success', message: t('storage.importFinished', { count: imported }) });
+        .showToast({ kind: 'success', message: t('storage.importFinished', { count }) });
     if (imported + cancelled === entryIds.length) clearEntriesWhenIdle();
   }
 

@@ -224,6 +224,20 @@ describe('progress', () => {
     expect(app.getEntries()).toEqual([]);
   });
 
+  test('the report leaves out a lesson that was deleted during the import', async () => {
+    const app = await startPausedImport({ '1.mp3': {}, '2.mp3': {} });
+    const { copyGate } = app.services.fileStorage;
+    app.stores.fileImport.getState().closeSheet();
+    copyGate.resume();
+    copyGate.pause();
+    await flushPromises();
+
+    await app.stores.organizer.getState().deleteSelection({ itemIds: [app.getItem('1').id] });
+    await app.finishImport();
+
+    expect(app.getToastMessage()).toBe('1 lesson imported');
+  });
+
   test('a rejection in the background stays listed', async () => {
     const app = await startPausedImport({ '1.mp3': {}, '2.pdf': { text: '%PDF' } });
 
