@@ -8,6 +8,7 @@ import {
   dismissSheet,
   expectSentence,
   finishLesson,
+  getCountdown,
   getGesturePoint,
   getPlayer,
   getRadio,
@@ -39,6 +40,17 @@ test('after a reload the lesson resumes at the start of its last sentence', asyn
 
   await expectSentence(page, 5);
   expect((await getPlayer(page)).positionMs).toBeCloseTo((await getSentences(page))[4].startMs, -2);
+});
+
+test('the countdown runs in a window too short for its ring', async ({ page, openApp }) => {
+  await openApp();
+  await openLesson(page, SAMPLES.station.title);
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await getButton(page, 'Play').tap();
+
+  // The fixture fails the test on the console error of an invalid radius.
+  await expect(getCountdown(page)).toBeAttached();
 });
 
 test('a finished lesson offers the next lesson', async ({ page, openApp }) => {

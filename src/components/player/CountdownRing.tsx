@@ -50,7 +50,8 @@ export function CountdownRing({
   }, [clock, deadlineMs, durationMs, elapsedFraction]);
 
   const strokeWidth = Math.max(3, size * 0.056);
-  const radius = (size - strokeWidth) / 2;
+  // A short window can leave the ring no height at all.
+  const radius = Math.max(0, (size - strokeWidth) / 2);
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
   const arcProps = useAnimatedProps(() => ({
