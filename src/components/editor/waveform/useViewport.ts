@@ -68,8 +68,8 @@ export function useViewport({
   useAnimatedReaction(
     () => cursorMs.get(),
     (currentMs, previousMs) => {
-      if (previousMs === null) return;
-      const isSeek = Math.abs(currentMs - previousMs) > MAX_PLAYBACK_STEP_MS;
+      // The cursor can move between the first render and the first reaction.
+      const isSeek = previousMs === null || Math.abs(currentMs - previousMs) > MAX_PLAYBACK_STEP_MS;
       if (isSeek || isVisible(previousMs)) revealCursor();
     },
   );
