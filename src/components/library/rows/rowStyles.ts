@@ -10,7 +10,7 @@ export const rowStyles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1, gap: 2, marginLeft: 12 },
-  button: { minWidth: 68 },
+  button: { minWidth: 62, marginLeft: 6 },
   // A right-to-left title would otherwise leave the column of the other titles.
   title: { textAlign: 'left' },
 });

@@ -15,9 +15,10 @@ import { formatDuration } from '../formatDuration';
 import { TOUCH_STYLES } from '../touchStyles';
 
 const LABEL_HEIGHT = 16;
-const WAVEFORM_HEIGHT = 38;
+const LABEL_GAP = 4;
+const WAVEFORM_HEIGHT = 34;
 const TRACK_GAP = 10;
-export const COMPARISON_HEIGHT = 2 * (LABEL_HEIGHT + WAVEFORM_HEIGHT) + TRACK_GAP;
+export const COMPARISON_HEIGHT = 2 * (LABEL_HEIGHT + LABEL_GAP + WAVEFORM_HEIGHT) + TRACK_GAP;
 
 const TRACKS = {
   playback: {
@@ -120,5 +121,5 @@ export function Comparison({ sentence }: { sentence: Sentence }): ReactElement |
 const styles = StyleSheet.create({
   tracks: { gap: TRACK_GAP },
   track: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  timeline: { flex: 1 },
+  timeline: { flex: 1, gap: LABEL_GAP },
 });
