@@ -46,6 +46,15 @@ async function emulateDevice(page: Page, { width, height, insets }: Device): Pro
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
+/** Playwright scrolls a sliding sheet's container to reach a button, which no finger can do. */
+function resetClippedContainers(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    for (const element of document.querySelectorAll('div')) {
+      if (getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
+    }
+  });
+}
+
 async function saveScreenshot(page: Page, stateName: string, variant: string): Promise<void> {
   const { width, height } = page.viewportSize()!;
   const fileName = `${stateName}_${width}x${height}_${variant}.png`;
@@ -85,6 +94,7 @@ for (const state of loadStates()) {
     await emulateDevice(page, phones[0]);
     await openApp(state.appOptions);
     await state.reachState?.(page);
+    await resetClippedContainers(page);
 
     await captureSchemes(page, state, phones);
     if (state.isMainScreen) {
