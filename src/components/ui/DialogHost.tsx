@@ -9,6 +9,7 @@ import { createStyleHook } from '../../theme/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
+import { TapShield } from './TapShield';
 
 /** Shows the dialog store's open request. */
 export function DialogHost(): ReactElement | null {
@@ -53,6 +54,7 @@ export function DialogHost(): ReactElement | null {
             />
           </View>
         </Card>
+        <TapShield key={request.title} />
       </View>
     </Modal>
   );
