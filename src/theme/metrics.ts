@@ -1,6 +1,7 @@
 export const SCREEN_PADDING = 18;
 /** On a tablet, content is a centered column of this width. */
 export const MAX_CONTENT_WIDTH = 600;
+export const HEADER_HEIGHT = 62;
 export const MIN_TOUCH_SIZE = 44;
 /** The height of the edge under a raised surface. */
 export const EDGE_HEIGHT = 4;

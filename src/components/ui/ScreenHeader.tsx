@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SCREEN_PADDING } from '../../theme/metrics';
+import { HEADER_HEIGHT, SCREEN_PADDING } from '../../theme/metrics';
 import { AppText, COMPACT_FONT_SCALE } from './AppText';
 
 interface ScreenHeaderProps {
@@ -40,7 +40,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 62,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

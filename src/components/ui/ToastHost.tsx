@@ -2,13 +2,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { useAppStore } from '../../hooks/useStores';
 import type { ToastMessage } from '../../stores/toastStore';
-import { MAX_CONTENT_WIDTH } from '../../theme/metrics';
+import { HEADER_HEIGHT, MAX_CONTENT_WIDTH } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -23,12 +23,14 @@ const ICONS = {
 function ToastCard({ kind, message }: ToastMessage): ReactElement {
   const styles = useStyles();
   return (
-    <Card role="alert" style={styles.card}>
-      <Icon {...ICONS[kind]} />
-      <AppText variant="bodyStrong" style={styles.message}>
-        {message}
-      </AppText>
-    </Card>
+    <Pressable accessible={false} style={styles.pressable} onPress={() => Toast.hide()}>
+      <Card role="alert" style={styles.card}>
+        <Icon {...ICONS[kind]} />
+        <AppText variant="bodyStrong" style={styles.message}>
+          {message}
+        </AppText>
+      </Card>
+    </Pressable>
   );
 }
 
@@ -36,7 +38,7 @@ const TOAST_CONFIG: ToastConfig = {
   message: ({ props }) => <ToastCard {...props} />,
 };
 
-/** Shows each toast of the toast store. */
+/** Shows each toast of the toast store below the header, whose buttons stay usable. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const lastToast = useAppStore('toast', (state) => state.lastToast);
@@ -47,13 +49,14 @@ export function ToastHost(): ReactElement {
     AccessibilityInfo.announceForAccessibility(lastToast.message);
   }, [lastToast]);
 
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 10} visibilityTime={4500} />;
+  return (
+    <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} visibilityTime={4500} />
+  );
 }
 
 const useStyles = createStyleHook((colors) => ({
+  pressable: { width: '91%', maxWidth: MAX_CONTENT_WIDTH },
   card: {
-    width: '91%',
-    maxWidth: MAX_CONTENT_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
