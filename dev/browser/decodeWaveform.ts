@@ -20,13 +20,24 @@ function createSilentBlock({ numberOfChannels, sampleRate }: AudioSample): Audio
   return { channels: Array.from({ length: numberOfChannels }, createChannel), sampleRate };
 }
 
+/** Closes each sample when its consumer asks for the next one or stops early. */
+async function* closeEachSample(samples: AsyncIterable<AudioSample>): AsyncGenerator<AudioSample> {
+  for await (const sample of samples) {
+    try {
+      yield sample;
+    } finally {
+      sample.close();
+    }
+  }
+}
+
 /** Places `samples` by timestamp into consecutive blocks. Only the last one can be shorter. */
 async function* collectBlocks(samples: AsyncIterable<AudioSample>): AsyncGenerator<AudioBlock> {
   let block: AudioBlock | undefined;
   let blockStartFrame = 0;
   let endFrame = 0;
 
-  for await (const sample of samples) {
+  for await (const sample of closeEachSample(samples)) {
     block ??= createSilentBlock(sample);
     const blockFrameCount = BLOCK_SECONDS * block.sampleRate;
     const startFrame = Math.round(sample.timestamp * block.sampleRate);
@@ -50,7 +61,6 @@ async function* collectBlocks(samples: AsyncIterable<AudioSample>): AsyncGenerat
       });
       frame += frameCount;
     }
-    sample.close();
   }
 
   if (!block) return;
