@@ -28,6 +28,8 @@ interface ImportState extends EntryListState {
   isAttaching: boolean;
   /** The folder of the latest import, which need not exist yet. */
   destinationName: string;
+  /** The name of the folder that `importFiles` chooses without a `folderId`. */
+  getDefaultDestinationName(): string | undefined;
   /** Without `folderId`: into the local folder expanded last, or else into "My lessons". */
   importFiles(files: ExternalFile[], folderId?: string): Promise<void>;
   importPickedFiles(folderId?: string): Promise<void>;
@@ -105,12 +107,15 @@ export function createImportStore(dependencies: LibraryDependencies): ImportStor
     if (imported + cancelled === entryIds.length) clearEntriesWhenIdle();
   }
 
+  function getDestinationName({ parentId, names }: ImportDestination): string | undefined {
+    return names.at(-1) ?? listFolderPath(library.getState().folders, parentId).at(-1)?.name;
+  }
+
   async function trackImport(
-    { parentId, names }: ImportDestination,
+    destination: ImportDestination,
     runTask: () => Promise<void>,
   ): Promise<void> {
-    const destinationName =
-      names.at(-1) ?? listFolderPath(library.getState().folders, parentId).at(-1)?.name;
+    const destinationName = getDestinationName(destination);
     activeImportCount += 1;
     store.setState({ isSheetOpen: true, isImporting: true, destinationName });
     try {
@@ -164,6 +169,7 @@ export function createImportStore(dependencies: LibraryDependencies): ImportStor
     isImporting: false,
     isAttaching: false,
     destinationName: '',
+    getDefaultDestinationName: () => getDestinationName(chooseDestination()),
     async importFiles(files, folderId) {
       if (files.length === 0) return;
       const destination = chooseDestination(folderId);

@@ -22,7 +22,9 @@ export function AddSheet(): ReactElement {
         {
           icon: Download,
           label: t('library.actions.importFiles'),
-          description: t('library.actions.importFilesDescription'),
+          description: t('library.actions.importFilesDescription', {
+            name: fileImport.getState().getDefaultDestinationName(),
+          }),
           onPress: () => void fileImport.getState().importPickedFiles(),
         },
         {

@@ -50,6 +50,13 @@ describe('destination', () => {
     expect(app.getItem('a').folderId).toBe(app.getFolder('German').id);
   });
 
+  test('the default is named before any file is picked', async () => {
+    const { stores } = await createLibraryFixture();
+    await stores.organizer.getState().createFolder('French', null);
+
+    expect(stores.fileImport.getState().getDefaultDestinationName()).toBe('French');
+  });
+
   test('a cancelled pick opens no sheet', async () => {
     const { stores } = await createLibraryFixture();
 
