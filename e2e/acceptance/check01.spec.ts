@@ -1,5 +1,5 @@
-import { getButton } from '../library/libraryScreen';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 
 test('check 1: a fresh install shows the empty state with Import and Link Folder', async ({
   page,

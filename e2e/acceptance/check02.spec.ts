@@ -1,8 +1,9 @@
 import { getLessons } from '../dev/library';
 import { finishImport } from '../import/importSheet';
-import { getButton, getRow } from '../library/libraryScreen';
+import { getRow } from '../library/libraryScreen';
 import { chooseFiles } from '../support/files';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 
 test('check 2: an imported 2-minute audio file is listed and segmented', async ({

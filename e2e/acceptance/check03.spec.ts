@@ -1,4 +1,3 @@
-import { getButton } from '../library/libraryScreen';
 import { recordSentenceNumbers } from '../player/history';
 import {
   expectSentence,
@@ -9,6 +8,7 @@ import {
   selectMode,
 } from '../player/playerPage';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 
 test('check 3: pause-at-end stops after sentence 1 and Play continues with sentence 2', async ({

@@ -1,7 +1,7 @@
-import { getButton } from '../library/libraryScreen';
 import { recordLabels, recordSentenceNumbers } from '../player/history';
 import { openLesson, selectMode, selectPreset } from '../player/playerPage';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 
 test('check 4: interval mode counts down 3 seconds and then plays sentence 2', async ({

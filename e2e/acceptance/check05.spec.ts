@@ -1,7 +1,7 @@
-import { getButton } from '../library/libraryScreen';
 import { recordPasses } from '../player/history';
 import { expectPlaying, getText, openLesson, selectMode, selectPreset } from '../player/playerPage';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 
 test('check 5: loop mode plays the sentence at 0.7x, twice at 1.0x, and then pauses', async ({

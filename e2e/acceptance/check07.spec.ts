@@ -1,4 +1,3 @@
-import { getButton } from '../library/libraryScreen';
 import {
   getFeedback,
   getGesturePoint,
@@ -8,6 +7,7 @@ import {
   selectPreset,
 } from '../player/playerPage';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 import { pressFinger } from '../support/touch';
 

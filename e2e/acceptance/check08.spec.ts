@@ -1,7 +1,8 @@
-import { getButton, getRows, openEditScreen } from '../editor/editScreen';
+import { getRows, openEditScreen } from '../editor/editScreen';
 import { BROKEN_SRT, VALID_VTT } from '../editor/subtitleFiles';
 import { chooseFiles } from '../support/files';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 
 test('check 8: a confirmed VTT gives its cues as sentences, and a broken SRT names the line', async ({

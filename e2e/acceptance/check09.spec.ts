@@ -1,12 +1,7 @@
 import { formatPreciseTime } from '../../src/utils/format';
-import {
-  getButton,
-  getCursorTime,
-  openEditScreen,
-  readSentences,
-  tapWaveform,
-} from '../editor/editScreen';
+import { getCursorTime, openEditScreen, readSentences, tapWaveform } from '../editor/editScreen';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 
 test('check 9: a tap 100 ms from a boundary snaps to it, and deleting it drops the count by 1', async ({

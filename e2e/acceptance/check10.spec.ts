@@ -1,4 +1,3 @@
-import { getButton } from '../library/libraryScreen';
 import {
   dismissSheet,
   expectPlaying,
@@ -9,6 +8,7 @@ import {
 } from '../player/playerPage';
 import { advanceClock, MINUTE_MS } from '../support/controls';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 
 test('check 10: a 15-minute sleep timer pauses playback when it expires', async ({

@@ -1,8 +1,9 @@
 import { endTrial, getPaywall } from '../billing/billingControls';
 import { openEditScreen, selectFirstBoundary } from '../editor/editScreen';
-import { getButton, waitForSheetsToClose } from '../library/libraryScreen';
+import { waitForSheetsToClose } from '../library/libraryScreen';
 import { reinstallApp } from '../support/controls';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 
 const { title, sentenceCount } = SAMPLES.station;

@@ -1,7 +1,8 @@
-import { getButton, getRow, waitForSheetsToClose } from '../library/libraryScreen';
+import { getRow, waitForSheetsToClose } from '../library/libraryScreen';
 import { expectSentence, openLesson } from '../player/playerPage';
 import { chooseFiles } from '../support/files';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 
 test('check 12: in airplane mode import, segmentation and playback work with no outside request', async ({

@@ -5,11 +5,8 @@ import {
   convertTimeToX,
   DEFAULT_SPAN_MS,
 } from '../../src/components/editor/waveform/projection';
+import { getButton } from '../support/getButton';
 import { getPoint, tap, type Point } from '../support/touch';
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true }).filter({ visible: true });
-}
 
 export function getSlider(page: Page, name: string): Locator {
   return page.getByRole('slider', { name, exact: true });

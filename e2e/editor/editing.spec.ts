@@ -1,10 +1,10 @@
 import { reloadApp } from '../support/app';
 import { advanceClock, DAY_MS, setFaults } from '../support/controls';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 import { pressFinger } from '../support/touch';
 import {
-  getButton,
   getPointAtTime,
   getRow,
   getSlider,

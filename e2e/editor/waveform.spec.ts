@@ -2,11 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { reloadApp } from '../support/app';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { countCommits, installCommitCounter } from '../support/reactCommits';
 import { SAMPLES } from '../support/samples';
 import { getPoint, pinch, pressFinger, tap } from '../support/touch';
 import {
-  getButton,
   getRow,
   getRows,
   getWaveform,

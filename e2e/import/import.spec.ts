@@ -4,7 +4,6 @@ import {
   createLesson,
   findAddAction,
   findRowAction,
-  getButton,
   getRow,
   getRowTitles,
   waitForSheetsToClose,
@@ -18,6 +17,7 @@ import {
   pickDirectory,
 } from '../support/files';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 import { EMPTY_STORAGE, finishImport, getEntry, getStorageState, importFiles } from './importSheet';
 

@@ -1,7 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { findAddAction, getButton, waitForSheetsToClose } from '../library/libraryScreen';
+import { findAddAction, waitForSheetsToClose } from '../library/libraryScreen';
 import { chooseFiles, type TestFile } from '../support/files';
+import { getButton } from '../support/getButton';
 
 /** Two cues. */
 export const VALID_SUBTITLES =

@@ -1,5 +1,6 @@
-import { createLesson, getButton, getRow } from '../library/libraryScreen';
+import { createLesson, getRow } from '../library/libraryScreen';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import {
   finishImport,
   getEntry,

@@ -1,7 +1,8 @@
 import { finishImport, importFiles } from '../import/importSheet';
 import { setFaults } from '../support/controls';
 import { expect, test } from '../support/fixture';
-import { createLesson, getButton, getRow } from './libraryScreen';
+import { getButton } from '../support/getButton';
+import { createLesson, getRow } from './libraryScreen';
 
 test('rows show the running analysis and the queued one', async ({ page, openApp }) => {
   await openApp({ seed: 'none', faults: { analysis: 'stalled' } });

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { getPoint } from '../support/touch';
-import { getButton } from './libraryScreen';
 
 test('a sheet that has just appeared leaves no button under the finger', async ({
   page,

@@ -2,12 +2,12 @@ import { EMPTY_STORAGE, getStorageState } from '../import/importSheet';
 import { reloadApp } from '../support/app';
 import { setFaults } from '../support/controls';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 import {
   answerDialog,
   createFolder,
   findAddAction,
-  getButton,
   getRow,
   getRowTitles,
   runRowAction,

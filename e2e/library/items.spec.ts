@@ -3,11 +3,11 @@ import type { Page } from '@playwright/test';
 import { reloadApp } from '../support/app';
 import { getPlayers } from '../support/controls';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 import { longPress } from '../support/touch';
 import {
   answerDialog,
-  getButton,
   getRow,
   getRowTitles,
   runRowAction,

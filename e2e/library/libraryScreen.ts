@@ -3,16 +3,13 @@ import type { Locator, Page } from '@playwright/test';
 import { createWave } from '../support/createWave';
 import { createDirectory, pickDirectory } from '../support/files';
 import { expect } from '../support/fixture';
+import { getButton } from '../support/getButton';
 
 /** Three sentences. */
 const LESSON_DURATION_MS = 9000;
 
 export function createLesson(name: string, durationMs = LESSON_DURATION_MS) {
   return { name, content: createWave(durationMs) };
-}
-
-export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
-  return scope.getByRole('button', { name, exact: true });
 }
 
 /** The row of the folder or item called `name`. */

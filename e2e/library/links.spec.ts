@@ -4,10 +4,10 @@ import { EMPTY_STORAGE, getStorageState } from '../import/importSheet';
 import { reloadApp } from '../support/app';
 import { createDirectory, pickDirectory, writeDriveFile } from '../support/files';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import {
   answerDialog,
   createLesson,
-  getButton,
   getRow,
   getRowTitles,
   linkDirectory,

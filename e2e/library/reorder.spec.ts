@@ -3,9 +3,10 @@ import type { Page } from '@playwright/test';
 import { reloadApp } from '../support/app';
 import { setFaults } from '../support/controls';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { drag, pressFinger } from '../support/touch';
 import { addLargeLibrary } from './largeLibrary';
-import { getButton, getRowTitles, runRowAction, waitForSheetsToClose } from './libraryScreen';
+import { getRowTitles, runRowAction, waitForSheetsToClose } from './libraryScreen';
 
 async function openReorderView(page: Page, itemCount: number): Promise<void> {
   await addLargeLibrary(page, { folderCount: 1, itemsPerFolder: itemCount });

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from '../library/libraryScreen';
 import { getDeviceState, sendAppVisibility } from '../support/controls';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 import { doubleTap, getPoint, pressFinger, swipe, tap } from '../support/touch';
 import { recordLabels, recordSentenceNumbers } from './history';

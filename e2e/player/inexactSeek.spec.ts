@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from '../library/libraryScreen';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import {
   expectSentence,
   getPlayer,

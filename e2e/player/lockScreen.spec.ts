@@ -1,4 +1,3 @@
-import { getButton } from '../library/libraryScreen';
 import {
   advanceClock,
   getDeviceState,
@@ -8,6 +7,7 @@ import {
   sendRemoteCommand,
 } from '../support/controls';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 import {
   expectPlaying,

@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getRow, waitForSheetsToClose } from '../library/libraryScreen';
+import { getRow, waitForSheetsToClose } from '../library/libraryScreen';
 import { getPlayers } from '../support/controls';
+import { getButton } from '../support/getButton';
 import { getPoint, pressFinger } from '../support/touch';
 
 const FINGER_REST_MS = 200;

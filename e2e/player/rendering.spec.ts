@@ -1,6 +1,6 @@
-import { getButton } from '../library/libraryScreen';
 import { createWave } from '../support/createWave';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { countCommits, installCommitCounter } from '../support/reactCommits';
 import { getPlayer, openLesson } from './playerPage';
 import { importLesson } from './testLessons';

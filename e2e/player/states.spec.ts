@@ -1,7 +1,7 @@
-import { getButton } from '../library/libraryScreen';
 import { reloadApp } from '../support/app';
 import { getDeviceState, setFaults } from '../support/controls';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 import { swipe } from '../support/touch';
 import {

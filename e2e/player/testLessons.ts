@@ -1,9 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getRow, waitForSheetsToClose } from '../library/libraryScreen';
+import { getRow, waitForSheetsToClose } from '../library/libraryScreen';
 import { MINUTE_MS } from '../support/controls';
 import { createWave } from '../support/createWave';
 import { createDirectory, pickDirectory } from '../support/files';
+import { getButton } from '../support/getButton';
 import { expectSentence, openLesson } from './playerPage';
 
 interface TestLesson {

@@ -1,6 +1,6 @@
-import { getButton } from '../library/libraryScreen';
 import { getDeviceState } from '../support/controls';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 import { swipe } from '../support/touch';
 import { recordLabels, recordSentenceNumbers } from './history';

@@ -1,4 +1,3 @@
-import { getButton } from '../library/libraryScreen';
 import { recordLabels, recordSentenceNumbers } from '../player/history';
 import {
   enableOption,
@@ -10,6 +9,7 @@ import {
   selectPreset,
 } from '../player/playerPage';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 
 test.beforeEach(async ({ page, openApp }) => {

@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, waitForSheetsToClose } from '../library/libraryScreen';
+import { waitForSheetsToClose } from '../library/libraryScreen';
 import { getRadio, getSentenceRow, openSettingSheet } from '../player/playerPage';
+import { getButton } from '../support/getButton';
 
 export async function selectTextVisibility(page: Page, name: string) {
   await openSettingSheet(page, 'Show text');

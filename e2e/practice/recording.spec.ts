@@ -1,8 +1,8 @@
-import { getButton } from '../library/libraryScreen';
 import { getText, openLesson } from '../player/playerPage';
 import { reloadApp } from '../support/app';
 import { getDeviceState, setFaults } from '../support/controls';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 import { recordSentence } from './practicePage';
 

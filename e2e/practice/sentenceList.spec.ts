@@ -1,4 +1,4 @@
-import { getButton, waitForSheetsToClose } from '../library/libraryScreen';
+import { waitForSheetsToClose } from '../library/libraryScreen';
 import { recordSentenceNumbers } from '../player/history';
 import {
   expectSentence,
@@ -10,6 +10,7 @@ import {
   selectPreset,
 } from '../player/playerPage';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 import { searchSentences, startPassagePractice, startStarredPractice } from './practicePage';
 

@@ -1,6 +1,6 @@
-import { getButton } from '../library/libraryScreen';
 import { expectSentence, getText, openLesson, selectMode } from '../player/playerPage';
 import { expect, test } from '../support/fixture';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 import { selectTextVisibility } from './practicePage';
 

@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
 import {
-  getButton,
   getWaveform,
   openEditScreen,
   openShiftCard,
@@ -13,6 +12,7 @@ import { importGeneratedLesson } from '../editor/generatedLessons';
 import { BROKEN_SRT } from '../editor/subtitleFiles';
 import { advanceClock, DAY_MS } from '../support/controls';
 import { chooseFiles } from '../support/files';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 import type { ScreenState } from '../support/screenState';
 

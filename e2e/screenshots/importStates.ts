@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { getEntry, importFiles, MALFORMED_SUBTITLES, VALID_SUBTITLES } from '../import/importSheet';
-import { createLesson, getButton } from '../library/libraryScreen';
+import { createLesson } from '../library/libraryScreen';
 import { setFaults } from '../support/controls';
+import { getButton } from '../support/getButton';
 import type { ScreenState } from '../support/screenState';
 
 const WORKBOOK = { name: 'Workbook.pdf', content: '%PDF-1.7' };

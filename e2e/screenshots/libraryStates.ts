@@ -6,7 +6,6 @@ import {
   createLesson,
   findAddAction,
   findRowAction,
-  getButton,
   getRow,
   linkDirectory,
   runRowAction,
@@ -17,6 +16,7 @@ import {
 import { reloadApp } from '../support/app';
 import { createWave } from '../support/createWave';
 import { createDirectory, pickDirectory } from '../support/files';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 import type { ScreenState } from '../support/screenState';
 import { pressFinger } from '../support/touch';

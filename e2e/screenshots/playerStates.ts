@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, waitForSheetsToClose } from '../library/libraryScreen';
+import { waitForSheetsToClose } from '../library/libraryScreen';
 import {
   dismissGestureHint,
   expectPlaying,
@@ -23,6 +23,7 @@ import {
   openNewLesson,
 } from '../player/testLessons';
 import { advanceClock, DAY_MS, MINUTE_MS, setFaults } from '../support/controls';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 import type { ScreenState } from '../support/screenState';
 import { pressFinger, swipe, tap } from '../support/touch';

@@ -1,6 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton } from '../library/libraryScreen';
 import {
   getRadio,
   openLesson,
@@ -18,6 +17,7 @@ import {
   startStarredPractice,
 } from '../practice/practicePage';
 import { setFaults } from '../support/controls';
+import { getButton } from '../support/getButton';
 import { SAMPLES } from '../support/samples';
 import type { ScreenState } from '../support/screenState';
 
