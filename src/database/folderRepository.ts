@@ -1,6 +1,6 @@
 import type { Folder } from '../domain/library/types';
 import type { Database } from '../services/database/Database';
-import { upsertRows, type StoredRow } from './rowStatements';
+import { readRows, upsertRows } from './rowStatements';
 
 const COLUMNS = [
   'id',
@@ -15,9 +15,7 @@ const COLUMNS = [
 ] as const;
 
 export async function readFolders(database: Database): Promise<Folder[]> {
-  const rows = await database.queryRows<StoredRow<Folder>>(
-    `SELECT ${COLUMNS.join(', ')} FROM folders`,
-  );
+  const rows = await readRows<Folder>(database, 'folders', COLUMNS);
   return rows.map((row) => ({ ...row, available: row.available === 1 }));
 }
 

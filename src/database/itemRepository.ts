@@ -1,6 +1,6 @@
 import type { MediaItem } from '../domain/library/types';
 import type { Database } from '../services/database/Database';
-import { upsertRows, type StoredRow } from './rowStatements';
+import { readRows, upsertRows } from './rowStatements';
 
 const COLUMNS = [
   'id',
@@ -30,9 +30,7 @@ const COLUMNS = [
 ] as const;
 
 export async function readItems(database: Database): Promise<MediaItem[]> {
-  const rows = await database.queryRows<StoredRow<MediaItem>>(
-    `SELECT ${COLUMNS.join(', ')} FROM mediaItems`,
-  );
+  const rows = await readRows<MediaItem>(database, 'mediaItems', COLUMNS);
   return rows.map((row) => ({
     ...row,
     linked: row.linked === 1,

@@ -3,9 +3,22 @@ import type { Database } from '../services/database/Database';
 type Table = 'folders' | 'mediaItems';
 
 /** SQLite has no boolean type: it returns 0 or 1. */
-export type StoredRow<Entity> = {
+type StoredRow<Entity> = {
   [Column in keyof Entity]: Entity[Column] extends boolean ? number : Entity[Column];
 };
+
+/** Reads the table as one JSON text, because expo-sqlite converts each value that it returns. */
+export async function readRows<Entity>(
+  database: Database,
+  table: Table,
+  columns: readonly (keyof Entity & string)[],
+): Promise<StoredRow<Entity>[]> {
+  const fields = columns.map((column) => `'${column}', ${column}`);
+  const [{ json }] = await database.queryRows<{ json: string }>(
+    `SELECT json_group_array(json_object(${fields.join(', ')})) AS json FROM ${table}`,
+  );
+  return JSON.parse(json);
+}
 
 /**
  * Inserts or updates `rows` by id in one statement. `INSERT OR REPLACE` would delete the old row
