@@ -1,8 +1,8 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { analyse } from 'chardet';
 
-/** Detection takes most of the time of an import. This sample holds a film of about 1,300 cues. */
-const DETECTION_SAMPLE_BYTES = 100 * 1024;
+/** Detection takes most of the time of an import. This sample holds a film of about 1,000 cues. */
+const DETECTION_SAMPLE_BYTES = 80 * 1024;
 
 /** chardet also names these encodings, which the WHATWG Encoding Standard does not decode. */
 const UNSUPPORTED_ENCODING = /^(UTF-32|ISO-2022-(KR|CN))/;
